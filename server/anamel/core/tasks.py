@@ -1,0 +1,48 @@
+"""Celery set-up, and the calls with which features schedule tasks."""
+
+from datetime import datetime, timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from anamel.core.config import Config
+from anamel.core.transactions import run_after_commit
+
+DEFAULT_QUEUE = "default"
+# CPU-bound tasks have their own queue, so that a render never delays a code or a refund.
+VIDEO_QUEUE = "video"
+
+_beat_schedule: dict[str, dict[str, Any]] = {}
+
+
+def schedule_periodic_task(task: "Task[Any, Any]", interval: timedelta) -> None:
+    options = {"expires": interval.total_seconds()}
+    _beat_schedule[task.name] = {"task": task.name, "schedule": interval, "options": options}
+
+
+def enqueue_task(task: "Task[Any, Any]", *arguments: object, eta: datetime | None = None) -> None:
+    """Send `task` after the commit. Redis redelivers a task whose `eta` is over an hour ahead."""
+    options: dict[str, Any] = {"eta": eta}
+    run_after_commit(lambda: task.apply_async(arguments, **options))
+
+
+def create_celery(app: Flask, config: Config) -> "Celery[Any]":
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *arguments: object, **keywords: object) -> object:
+            with app.app_context():
+                return self.run(*arguments, **keywords)
+
+    celery = Celery(app.name, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=config.redis_url,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_default_queue=DEFAULT_QUEUE,
+        task_ignore_result=True,
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        beat_schedule=_beat_schedule,
+    )
+    celery.set_default()
+    return celery

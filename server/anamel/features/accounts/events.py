@@ -1,0 +1,46 @@
+"""Authenticates socket connections."""
+
+from datetime import timedelta
+
+from flask import request, session
+from flask_socketio import ConnectionRefusedError, join_room
+
+from anamel.core.errors import convert_exception
+from anamel.core.extensions import get_redis, socketio
+from anamel.core.realtime import SIGNED_IN_ROOM, get_user_room
+from anamel.features.accounts.sessions import (
+    decode_session_id,
+    get_session_sockets_key,
+    get_session_user,
+)
+
+# Bounds the socket ids that a crashed process leaves in Redis.
+SOCKET_REGISTRATION_LIFETIME = timedelta(days=30)
+
+
+def _get_socket_id() -> str:
+    return request.sid  # type: ignore[attr-defined]
+
+
+@socketio.on("connect")
+def authenticate_socket(auth: object = None) -> None:
+    try:
+        session_id = decode_session_id(auth.get("token") if isinstance(auth, dict) else None)
+        user = get_session_user(session_id)
+        key = get_session_sockets_key(session_id)
+        pipeline = get_redis().pipeline()
+        pipeline.sadd(key, _get_socket_id())
+        pipeline.expire(key, SOCKET_REGISTRATION_LIFETIME)
+        pipeline.execute()
+    except Exception as error:
+        api_error = convert_exception(error)
+        raise ConnectionRefusedError(api_error.message, api_error.to_dict()) from error
+    session["session_id"] = session_id
+    join_room(get_user_room(user.id))
+    join_room(SIGNED_IN_ROOM)
+
+
+@socketio.on("disconnect")
+def unregister_socket(_reason: str) -> None:
+    if session_id := session.get("session_id"):
+        get_redis().srem(get_session_sockets_key(session_id), _get_socket_id())

@@ -1,0 +1,10 @@
+"""Runs migrations on the engine of the current Flask application."""
+
+from alembic import context
+
+from anamel.core.database import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
