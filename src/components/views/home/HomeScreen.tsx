@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { Notice } from '@/src/components/atoms/Notice';
+import { Column, Row } from '@/src/components/atoms/Stack';
+import { Text } from '@/src/components/atoms/Text';
+import { Screen } from '@/src/components/blocks/Screen';
+import { useCurrentTime } from '@/src/hooks/useCurrentTime';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useProfile } from '@/src/hooks/useProfile';
+import { invalidateQueries } from '@/src/hooks/useRevalidation';
+import type { TranslationKey } from '@/src/locale/i18n';
+
+import { TranslateHero } from './TranslateHero';
+
+function getGreetingKey(hour: number): TranslationKey {
+  if (hour >= 4 && hour < 12) {
+    return 'home.morning';
+  }
+  return hour >= 12 && hour < 17 ? 'home.afternoon' : 'home.evening';
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const isOnline = useIsOnline();
+  const hour = new Date(useCurrentTime(60_000)).getHours();
+
+  function refreshHome(): Promise<unknown> {
+    invalidateQueries('');
+    return profile.refresh();
+  }
+
+  return (
+    <Screen onRefresh={refreshHome}>
+      <Row gap="xs">
+        <Column grow>
+          <Text variant="caption" color="secondaryText">
+            {t(getGreetingKey(hour))}
+          </Text>
+          <Text role="heading" variant="title" color="brand" numberOfLines={1}>
+            {profile.data?.name ?? t('common.appName')}
+          </Text>
+        </Column>
+      </Row>
+      {!isOnline && <Notice icon={WifiOff} message={t('home.offline')} />}
+      <TranslateHero />
+    </Screen>
+  );
+}

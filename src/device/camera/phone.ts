@@ -1,0 +1,3 @@
+import type { CameraAdapter } from './types';
+
+export const cameraAdapter: CameraAdapter = {};

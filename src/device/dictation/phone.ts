@@ -1,0 +1,3 @@
+import type { DictationAdapter } from './types';
+
+export const dictationAdapter: DictationAdapter = {};

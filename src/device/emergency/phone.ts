@@ -1,0 +1,3 @@
+import type { EmergencyAdapter } from './types';
+
+export const emergencyAdapter: EmergencyAdapter = {};

@@ -1,0 +1,3 @@
+import type { MapsAdapter } from './types';
+
+export const mapsAdapter: MapsAdapter = {};

@@ -1,0 +1,3 @@
+import type { MediaAdapter } from './types';
+
+export const mediaAdapter: MediaAdapter = {};

@@ -1,0 +1,3 @@
+import type { PaymentsAdapter } from './types';
+
+export const paymentsAdapter: PaymentsAdapter = {};

@@ -1,0 +1,6 @@
+/** Encrypted storage for small values. Keep each value under 2 KB. */
+export interface SecureStorageAdapter {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}

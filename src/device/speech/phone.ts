@@ -1,0 +1,3 @@
+import type { SpeechAdapter } from './types';
+
+export const speechAdapter: SpeechAdapter = {};

@@ -1,0 +1,3 @@
+import type { WebrtcAdapter } from './types';
+
+export const webrtcAdapter: WebrtcAdapter = {};

@@ -1,0 +1,6 @@
+import { useNetInfo } from '@react-native-community/netinfo';
+
+/** False only when the phone is known to have no network. */
+export function useIsOnline(): boolean {
+  return useNetInfo().isConnected !== false;
+}

@@ -1,0 +1,53 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { revokeSession } from '@/src/api/accounts';
+import type { Schemas } from '@/src/api/client';
+
+import { eraseLocalData, registerLocalData } from './localData';
+import { PROFILE_QUERY_KEY, writeCachedQuery } from './queryCacheStore';
+import { createPersistOptions, secureStorage } from './storage';
+
+interface Session {
+  token: string | null;
+  /** The owner of the phone's local data. It outlives an expired token. */
+  userId: string | null;
+}
+
+const SIGNED_OUT: Session = { token: null, userId: null };
+
+export const useSessionStore = create<Session>()(
+  persist(() => SIGNED_OUT, createPersistOptions('session', secureStorage)),
+);
+
+export function useIsSignedIn(): boolean {
+  return useSessionStore((state) => state.token !== null);
+}
+
+export async function startSession({
+  token,
+  user,
+}: Schemas['Session']): Promise<void> {
+  const previousUserId = useSessionStore.getState().userId;
+  if (previousUserId !== null && previousUserId !== user.id) {
+    await eraseLocalData('userChanged');
+  }
+  writeCachedQuery(PROFILE_QUERY_KEY, user);
+  useSessionStore.setState({ token, userId: user.id });
+}
+
+/** Signs out after a 401. A late response to an earlier session's request is ignored. */
+export function expireSession(refusedToken: string): void {
+  if (useSessionStore.getState().token === refusedToken) {
+    useSessionStore.setState({ token: null });
+  }
+}
+
+/** Signs out at once and erases the phone's data. Offline, the token is only discarded. */
+export async function signOut(): Promise<void> {
+  const revocation = revokeSession().catch(() => undefined);
+  useSessionStore.setState(SIGNED_OUT);
+  await Promise.all([eraseLocalData('signedOut'), revocation]);
+}
+
+registerLocalData({ load: useSessionStore.persist.rehydrate });
