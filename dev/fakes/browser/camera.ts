@@ -1,0 +1,3 @@
+import type { CameraAdapter } from '@/src/device/camera/types';
+
+export const fakeCamera: CameraAdapter = {};

@@ -1,0 +1,3 @@
+import type { DatePickerAdapter } from '@/src/device/datePicker/types';
+
+export const fakeDatePicker: DatePickerAdapter = {};

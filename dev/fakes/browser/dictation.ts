@@ -1,0 +1,3 @@
+import type { DictationAdapter } from '@/src/device/dictation/types';
+
+export const fakeDictation: DictationAdapter = {};

@@ -1,0 +1,3 @@
+import type { DocumentsAdapter } from '@/src/device/documents/types';
+
+export const fakeDocuments: DocumentsAdapter = {};

@@ -1,0 +1,3 @@
+import type { EmergencyAdapter } from '@/src/device/emergency/types';
+
+export const fakeEmergency: EmergencyAdapter = {};

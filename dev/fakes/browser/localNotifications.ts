@@ -1,0 +1,3 @@
+import type { LocalNotificationsAdapter } from '@/src/device/localNotifications/types';
+
+export const fakeLocalNotifications: LocalNotificationsAdapter = {};

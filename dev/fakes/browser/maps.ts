@@ -1,0 +1,3 @@
+import type { MapsAdapter } from '@/src/device/maps/types';
+
+export const fakeMaps: MapsAdapter = {};

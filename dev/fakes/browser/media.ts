@@ -1,0 +1,3 @@
+import type { MediaAdapter } from '@/src/device/media/types';
+
+export const fakeMedia: MediaAdapter = {};

@@ -1,0 +1,3 @@
+import type { PaymentsAdapter } from '@/src/device/payments/types';
+
+export const fakePayments: PaymentsAdapter = {};

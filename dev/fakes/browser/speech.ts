@@ -1,0 +1,3 @@
+import type { SpeechAdapter } from '@/src/device/speech/types';
+
+export const fakeSpeech: SpeechAdapter = {};

@@ -1,0 +1,3 @@
+import type { WebrtcAdapter } from '@/src/device/webrtc/types';
+
+export const fakeWebrtc: WebrtcAdapter = {};

@@ -1,0 +1,5 @@
+import type { DatePickerAdapter } from '@/src/device/datePicker/types';
+
+export function createFakeDatePicker(): DatePickerAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DictationAdapter } from '@/src/device/dictation/types';
+
+export function createFakeDictation(): DictationAdapter {
+  return {};
+}

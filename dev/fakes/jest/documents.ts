@@ -1,0 +1,5 @@
+import type { DocumentsAdapter } from '@/src/device/documents/types';
+
+export function createFakeDocuments(): DocumentsAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { EmergencyAdapter } from '@/src/device/emergency/types';
+
+export function createFakeEmergency(): EmergencyAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaAdapter } from '@/src/device/media/types';
+
+export function createFakeMedia(): MediaAdapter {
+  return {};
+}

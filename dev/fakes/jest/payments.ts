@@ -1,0 +1,5 @@
+import type { PaymentsAdapter } from '@/src/device/payments/types';
+
+export function createFakePayments(): PaymentsAdapter {
+  return {};
+}

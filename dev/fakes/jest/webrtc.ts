@@ -1,0 +1,5 @@
+import type { WebrtcAdapter } from '@/src/device/webrtc/types';
+
+export function createFakeWebrtc(): WebrtcAdapter {
+  return {};
+}

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The preview shares the app's source and packages.
+config.watchFolders = ['app', 'assets', 'node_modules', 'src'].map(
+  (directory) => path.join(__dirname, '..', directory),
+);
+
+module.exports = config;
