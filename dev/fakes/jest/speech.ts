@@ -1,5 +1,15 @@
-import type { SpeechAdapter } from '@/src/device/speech/types';
+import type { SpeechAdapter, Utterance } from '@/src/device/speech/types';
 
-export function createFakeSpeech(): SpeechAdapter {
-  return {};
+/** An utterance starts at once; the test ends it through its `onDone` or `onError`. */
+export function createFakeSpeech() {
+  const utterances: Utterance[] = [];
+  return {
+    utterances,
+    listLanguageTags: jest.fn(async () => ['ar-001', 'en-US']),
+    speak: jest.fn((utterance: Utterance) => {
+      utterances.push(utterance);
+      utterance.onStart();
+    }),
+    stop: jest.fn(),
+  } satisfies SpeechAdapter & { utterances: Utterance[] };
 }

@@ -1,3 +1,0 @@
-import type { WebrtcAdapter } from '@/src/device/webrtc/types';
-
-export const fakeWebrtc: WebrtcAdapter = {};

@@ -1,5 +1,0 @@
-import type { WebrtcAdapter } from '@/src/device/webrtc/types';
-
-export function createFakeWebrtc(): WebrtcAdapter {
-  return {};
-}

@@ -1,3 +1,0 @@
-import type { WebrtcAdapter } from './types';
-
-export const webrtcAdapter: WebrtcAdapter = {};
