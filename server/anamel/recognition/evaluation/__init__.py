@@ -1,0 +1,1 @@
+"""Accuracy and speed measurements. Never imported by a server process."""

@@ -1,0 +1,1 @@
+"""From the landmarks of one sign to ranked signs with a confidence."""

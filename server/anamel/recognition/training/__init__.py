@@ -1,0 +1,1 @@
+"""Builds the committed model from the data sets. Never imported by a server process."""
