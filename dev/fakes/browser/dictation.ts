@@ -1,3 +1,6 @@
-import type { DictationAdapter } from '@/src/device/dictation/types';
+import { FakeDictation } from '../dictation';
 
-export const fakeDictation: DictationAdapter = {};
+export const fakeDictation = new FakeDictation();
+
+// Playwright reads and controls the fake through this global.
+Object.assign(window, { fakeDictation });

@@ -1,3 +1,6 @@
-import type { EmergencyAdapter } from '@/src/device/emergency/types';
+import { FakeEmergency } from '../emergency';
 
-export const fakeEmergency: EmergencyAdapter = {};
+export const fakeEmergency = new FakeEmergency();
+
+// Playwright reads and controls the fake through this global.
+Object.assign(window, { fakeEmergency });

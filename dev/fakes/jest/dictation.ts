@@ -1,5 +1,5 @@
-import type { DictationAdapter } from '@/src/device/dictation/types';
+import { FakeDictation } from '../dictation';
 
-export function createFakeDictation(): DictationAdapter {
-  return {};
+export function createFakeDictation(): FakeDictation {
+  return new FakeDictation();
 }

@@ -1,5 +1,5 @@
-import type { EmergencyAdapter } from '@/src/device/emergency/types';
+import { FakeEmergency } from '../emergency';
 
-export function createFakeEmergency(): EmergencyAdapter {
-  return {};
+export function createFakeEmergency(): FakeEmergency {
+  return new FakeEmergency();
 }
