@@ -1,0 +1,120 @@
+"""Availability: a provider is approved, switched on, not busy, and sent a recent heartbeat."""
+
+import uuid
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, Uuid, and_, any_, literal, or_
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from anamel.core.clock import get_current_time
+from anamel.core.extensions import get_redis
+from anamel.core.realtime import SIGNED_IN_ROOM, ServerEvent
+from anamel.features.providers.models import ProviderProfile, ProviderStatus
+from anamel.features.providers.profiles import is_approved
+from anamel.features.providers.schemas import PresenceUpdateSchema
+
+HEARTBEAT_TIMEOUT = timedelta(seconds=30)
+MAX_MISSED_RING_COUNT = 2
+# A sorted set of provider ids, scored by the Unix time of the last heartbeat.
+HEARTBEATS_KEY = "provider-heartbeats"
+
+presence_update_event = ServerEvent("presence:update", PresenceUpdateSchema)
+
+
+def _get_oldest_valid_timestamp() -> float:
+    return (get_current_time() - HEARTBEAT_TIMEOUT).timestamp()
+
+
+def _is_recent(timestamp: float | None) -> bool:
+    return timestamp is not None and timestamp >= _get_oldest_valid_timestamp()
+
+
+def get_available_ids(providers: Sequence[ProviderProfile]) -> set[uuid.UUID]:
+    """Return the ids of the available ones among `providers`, with at most one Redis call."""
+    now = get_current_time()
+    candidate_ids = [
+        provider.user_id
+        for provider in providers
+        if is_approved(provider) and provider.is_switched_on and (provider.busy_until or now) <= now
+    ]
+    if not candidate_ids:
+        return set()
+    timestamps = get_redis().zmscore(HEARTBEATS_KEY, [str(value) for value in candidate_ids])
+    pairs = zip(candidate_ids, timestamps, strict=True)
+    return {provider_id for provider_id, timestamp in pairs if _is_recent(timestamp)}
+
+
+def is_provider_available(provider: ProviderProfile) -> bool:
+    return provider.user_id in get_available_ids([provider])
+
+
+def build_availability_condition() -> ColumnElement[bool]:
+    """Return `is_provider_available` as an SQL condition."""
+    members = get_redis().zrangebyscore(HEARTBEATS_KEY, _get_oldest_valid_timestamp(), "+inf")
+    present_ids = literal(members, ARRAY(Uuid(as_uuid=False)))
+    return and_(
+        ProviderProfile.status == ProviderStatus.APPROVED,
+        ProviderProfile.is_switched_on,
+        or_(ProviderProfile.busy_until.is_(None), ProviderProfile.busy_until <= get_current_time()),
+        ProviderProfile.user_id == any_(present_ids),
+    )
+
+
+def _emit_presence(provider_id: uuid.UUID | str, is_available: bool) -> None:
+    payload = {"provider_id": provider_id, "is_available": is_available}
+    presence_update_event.emit_to_room(SIGNED_IN_ROOM, payload)
+
+
+def publish_presence(provider: ProviderProfile) -> None:
+    _emit_presence(provider.user_id, is_provider_available(provider))
+
+
+def record_heartbeat(provider: ProviderProfile) -> None:
+    had_recent_heartbeat = _is_recent(get_redis().zscore(HEARTBEATS_KEY, str(provider.user_id)))
+    get_redis().zadd(HEARTBEATS_KEY, {str(provider.user_id): get_current_time().timestamp()})
+    if not had_recent_heartbeat:
+        publish_presence(provider)
+
+
+def clear_heartbeat(provider: ProviderProfile) -> None:
+    if get_redis().zrem(HEARTBEATS_KEY, str(provider.user_id)):
+        publish_presence(provider)
+
+
+def expire_heartbeats() -> None:
+    """Publish the absence of each provider whose heartbeat has timed out."""
+    max_score = f"({_get_oldest_valid_timestamp()}"
+    pipeline = get_redis().pipeline()
+    pipeline.zrangebyscore(HEARTBEATS_KEY, "-inf", max_score)
+    pipeline.zremrangebyscore(HEARTBEATS_KEY, "-inf", max_score)
+    expired_ids, _removed_count = pipeline.execute()
+    for provider_id in expired_ids:
+        _emit_presence(provider_id, is_available=False)
+
+
+def set_switched_on(provider: ProviderProfile, is_switched_on: bool) -> None:
+    provider.is_switched_on = is_switched_on
+    if is_switched_on:
+        reset_missed_rings(provider)
+    publish_presence(provider)
+
+
+def mark_provider_busy(provider: ProviderProfile, until: datetime) -> None:
+    provider.busy_until = until
+    publish_presence(provider)
+
+
+def clear_provider_busy(provider: ProviderProfile) -> None:
+    provider.busy_until = None
+    publish_presence(provider)
+
+
+def record_missed_ring(provider: ProviderProfile) -> None:
+    provider.missed_ring_count += 1
+    if provider.missed_ring_count >= MAX_MISSED_RING_COUNT:
+        set_switched_on(provider, False)
+
+
+def reset_missed_rings(provider: ProviderProfile) -> None:
+    provider.missed_ring_count = 0
