@@ -1,3 +1,0 @@
-import type { DatePickerAdapter } from '@/src/device/datePicker/types';
-
-export const fakeDatePicker: DatePickerAdapter = {};
