@@ -21,3 +21,4 @@ jest.mock('@sentry/react-native', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+jest.mock('expo-video', () => require('./expoVideoMock'));

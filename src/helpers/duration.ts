@@ -5,3 +5,16 @@ export function formatDuration(totalSeconds: number): string {
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
 }
+
+/** A recorder that stops at its limit overshoots by a few frames, which the server accepts. */
+const DURATION_TOLERANCE_MS = 500;
+
+export function exceedsDurationLimit(
+  durationMs: number | undefined,
+  maxSeconds: number,
+): boolean {
+  return (
+    durationMs !== undefined &&
+    durationMs > maxSeconds * 1000 + DURATION_TOLERANCE_MS
+  );
+}

@@ -10,10 +10,15 @@ from anamel.core.config import Config
 from anamel.core.transactions import run_after_commit
 
 DEFAULT_QUEUE = "default"
-# CPU-bound tasks have their own queue, so that a render never delays a code or a refund.
 VIDEO_QUEUE = "video"
 
 _beat_schedule: dict[str, dict[str, Any]] = {}
+_task_routes: dict[str, dict[str, str]] = {}
+
+
+def route_to_video_queue(task: "Task[Any, Any]") -> None:
+    """CPU-bound tasks have their own queue, so that a render never delays a code or a refund."""
+    _task_routes[task.name] = {"queue": VIDEO_QUEUE}
 
 
 def schedule_periodic_task(task: "Task[Any, Any]", interval: timedelta) -> None:
@@ -39,6 +44,7 @@ def create_celery(app: Flask, config: Config) -> "Celery[Any]":
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,
+        task_routes=(lambda name, *_arguments, **_options: _task_routes.get(name),),
         task_ignore_result=True,
         task_acks_late=True,
         worker_prefetch_multiplier=1,

@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
-from anamel.core.tasks import VIDEO_QUEUE, enqueue_task, schedule_periodic_task
+from anamel.core.tasks import enqueue_task, route_to_video_queue, schedule_periodic_task
 from anamel.core.transactions import commit
 from anamel.features.media import storage
 from anamel.features.media.deletion import delete_media_where
@@ -37,7 +37,7 @@ def _write_playback_files(media: Media, directory: Path) -> None:
     write_poster(directory / Variant.PLAYBACK, directory / Variant.POSTER)
 
 
-@shared_task(queue=VIDEO_QUEUE)
+@shared_task
 def convert_media(media_id: str) -> None:
     """Write the playback MP4 and the poster image."""
     select_pending = select(Media).filter_by(
@@ -89,4 +89,5 @@ def clean_up_media() -> None:
             storage.remove_directory(directory)
 
 
+route_to_video_queue(convert_media)
 schedule_periodic_task(clean_up_media, CLEANUP_INTERVAL)
