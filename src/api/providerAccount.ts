@@ -53,3 +53,9 @@ export function removeDayOff(day: string): Promise<ProviderAccount> {
     client.DELETE('/me/provider/days-off', { params: { query: { day } } }),
   );
 }
+
+export function submitApplication(
+  body: Schemas['ProviderApplicationInput'],
+): Promise<ProviderAccount> {
+  return callApi((client) => client.POST('/me/provider/application', { body }));
+}

@@ -10,6 +10,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from anamel.core.clock import get_current_time
 from anamel.core.extensions import get_redis
 from anamel.core.realtime import SIGNED_IN_ROOM, ServerEvent
+from anamel.features.notifications.operations import NotificationLink, send_notification
+from anamel.features.providers import messages
 from anamel.features.providers.models import ProviderProfile, ProviderStatus
 from anamel.features.providers.profiles import is_approved
 from anamel.features.providers.schemas import PresenceUpdateSchema
@@ -112,8 +114,10 @@ def clear_provider_busy(provider: ProviderProfile) -> None:
 
 def record_missed_ring(provider: ProviderProfile) -> None:
     provider.missed_ring_count += 1
-    if provider.missed_ring_count >= MAX_MISSED_RING_COUNT:
+    if provider.is_switched_on and provider.missed_ring_count >= MAX_MISSED_RING_COUNT:
         set_switched_on(provider, False)
+        link = NotificationLink("ProviderDashboard")
+        send_notification(provider.user_id, messages.SWITCHED_OFF, link)
 
 
 def reset_missed_rings(provider: ProviderProfile) -> None:

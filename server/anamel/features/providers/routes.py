@@ -8,7 +8,7 @@ from anamel.core.config import get_config
 from anamel.core.pagination import Page
 from anamel.core.transactions import commit
 from anamel.features.accounts.access import get_current_user, require_user
-from anamel.features.providers import directory, hours, profiles, schemas, services
+from anamel.features.providers import applications, directory, hours, profiles, schemas, services
 from anamel.features.providers.models import MIN_RATE_PER_MINUTE, ProviderProfile, ServiceType
 
 blueprint = Blueprint("providers", __name__)
@@ -55,6 +55,16 @@ def _describe_account(provider: ProviderProfile | None) -> dict[str, Any]:
 @blueprint.response(200, schemas.ProviderAccountSchema)
 def get_account() -> dict[str, Any]:
     return _describe_account(profiles.find_provider(get_current_user().id))
+
+
+@blueprint.post("/me/provider/application")
+@require_user
+@blueprint.arguments(schemas.ProviderApplicationInputSchema)
+@blueprint.response(201, schemas.ProviderAccountSchema)
+def submit_application(body: dict[str, Any]) -> dict[str, Any]:
+    provider = applications.submit_application(get_current_user(), **body)
+    commit()
+    return _describe_account(provider)
 
 
 @blueprint.put("/me/provider/profile")

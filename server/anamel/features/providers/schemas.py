@@ -19,6 +19,7 @@ from anamel.features.providers.models import (
 MIN_MINUTES_CHOICES = (15, 30, 45, 60, 90, 120)
 HOURS_STEP_MINUTES = 15
 MAX_WEEKLY_INTERVAL_COUNT = 28
+MAX_CERTIFICATE_COUNT = 5
 # Bounds the integer only; the configured maximum rate is checked by the operation.
 MAX_RATE_INPUT = 1_000_000
 
@@ -152,6 +153,14 @@ class ProviderProfileInputSchema(RequestSchema):
     sign_languages = ChoiceListField(SignLanguage, required=True)
     spoken_languages = ChoiceListField(SpokenLanguage, required=True)
     gender = fields.Enum(Gender, by_value=True, allow_none=True, required=True)
+
+
+class ProviderApplicationInputSchema(ProviderProfileInputSchema):
+    kinds = ChoiceListField(ProviderKind, required=True)
+    id_document_id = fields.UUID(required=True)
+    certificate_ids = fields.List(
+        fields.UUID(), validate=validate.Length(max=MAX_CERTIFICATE_COUNT)
+    )
 
 
 class OwnProviderProfileSchema(ResponseSchema):
