@@ -14,6 +14,8 @@ import { useSessionStore } from '@/src/store/sessionStore';
 
 const SWR_OPTIONS: SWRConfiguration = {
   provider: () => new Map(),
+  // The default of 2 s would skip polls that come sooner.
+  dedupingInterval: 250,
   shouldRetryOnError: isUnreachableError,
   isVisible: () => AppState.currentState !== 'background',
   initFocus: (revalidate) => {

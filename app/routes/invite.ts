@@ -1,3 +1,15 @@
+import { InviteVideoScreen } from '@/src/components/views/invite/InviteVideoScreen';
+
 import type { FeatureRoutes } from './types';
 
-export const inviteRoutes: FeatureRoutes = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      InviteVideo: undefined;
+    }
+  }
+}
+
+export const inviteRoutes: FeatureRoutes = {
+  screens: { InviteVideo: { component: InviteVideoScreen } },
+};

@@ -3,7 +3,7 @@ import { getConnection } from './connection';
 import type { paths } from './schema';
 
 export type Media = Schemas['Media'];
-export type MediaLink = Media & { url: string; posterUrl: string | null };
+export type MediaLink = Schemas['MediaLink'];
 export type UploadKind = paths['/media']['post']['parameters']['query']['kind'];
 
 /** Resolves the `url` or `posterUrl` of a MediaLink. */

@@ -19,7 +19,10 @@ export interface PagedQuery<Item> extends Query<Item[]> {
 export function usePagedQuery<Item>(
   key: string | null,
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
-  { isCachedOffline = true, refreshIntervalMs }: QueryOptions = {},
+  {
+    isCachedOffline = true,
+    refreshIntervalMs,
+  }: QueryOptions<Page<Item>[]> = {},
 ): PagedQuery<Item> {
   function getPageKey(
     _index: number,

@@ -18,10 +18,11 @@ export interface Query<Data> {
   refresh: () => Promise<unknown>;
 }
 
-export interface QueryOptions {
+export interface QueryOptions<Data> {
   /** False for data that must not be stored in plain text or shown stale, such as a price. */
   isCachedOffline?: boolean;
-  refreshIntervalMs?: number;
+  /** Polls. A function returns the interval for the latest data, or 0 to stop. */
+  refreshIntervalMs?: number | ((data: Data | undefined) => number);
 }
 
 /** Adds the phone's stored copy and the read-only rule to the state of an SWR request. */
@@ -55,7 +56,7 @@ export function useOfflineFallback<Data>(
 export function useQuery<Data>(
   key: string | null,
   fetchData: () => Promise<Data>,
-  { isCachedOffline = true, refreshIntervalMs }: QueryOptions = {},
+  { isCachedOffline = true, refreshIntervalMs }: QueryOptions<Data> = {},
 ): Query<Data> & { setData: (data: Data) => Promise<unknown> } {
   const { data, error, isValidating, mutate } = useSWR(key, () => fetchData(), {
     refreshInterval: refreshIntervalMs,

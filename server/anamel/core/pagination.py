@@ -6,7 +6,7 @@ from typing import Any, TypedDict
 
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import Schema, fields, validate
-from sqlalchemy import Select, Text, cast, literal, tuple_
+from sqlalchemy import ColumnElement, Select, Text, cast, literal, tuple_
 
 from anamel.core.config import get_config
 from anamel.core.database import db
@@ -60,7 +60,10 @@ def paginate(
         except BadData as error:
             raise InvalidInputError({"cursor": ["Not a cursor of this list."]}) from error
         pairs = zip(values, sort_columns, strict=True)
-        boundary = tuple_(*[cast(literal(text, Text), column.type) for text, column in pairs])
+        casts: list[ColumnElement[Any]] = [
+            cast(literal(value, Text), column.type) for value, column in pairs
+        ]
+        boundary = tuple_(*casts)
         sort_key = tuple_(*sort_columns)
         statement = statement.where(sort_key < boundary if descending else sort_key > boundary)
 

@@ -112,7 +112,7 @@ def _copy_packets(
     options = {"movflags": "+faststart"} if output_format == "mp4" else {}
     with av.open(str(output_path), "w", output_format, options) as output:
         outputs = {s.index: output.add_stream_from_template(s, opaque=True) for s in streams}
-        for packet in container.demux(streams):
+        for packet in container.demux(*streams):
             if packet.pts is None:
                 continue
             if packet.is_corrupt:
@@ -123,7 +123,7 @@ def _copy_packets(
                 end_ms = round(float((end_pts - start_pts) * packet.time_base) * 1000)
                 duration_ms = max(duration_ms, end_ms)
                 _check_duration(duration_ms, max_seconds)
-            packet.stream = outputs[packet.stream.index]
+            packet.stream = outputs[packet.stream_index]
             output.mux(packet)
 
     declared_seconds = (container.duration or 0) / av.time_base

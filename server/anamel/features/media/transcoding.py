@@ -80,6 +80,7 @@ def transcode_video(
             source.seek(round(start_time * av.time_base))
 
         for frame in source.decode(video_input, *audio_inputs):
+            assert isinstance(frame, av.VideoFrame | av.AudioFrame)
             seconds = (frame.time or 0) - start_time
             is_in_range = 0 <= seconds < options.duration_seconds
             if isinstance(frame, av.VideoFrame):
@@ -88,7 +89,7 @@ def transcode_video(
                 if is_in_range:
                     video_writer.write_frame(frame, seconds)
                     report_progress(seconds)
-            elif isinstance(frame, av.AudioFrame) and audio_writer and is_in_range:
+            elif audio_writer and is_in_range:
                 audio_writer.write_frame(frame)
 
         if video_writer.last_pts is None:
