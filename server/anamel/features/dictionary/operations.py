@@ -1,0 +1,95 @@
+"""The vocabulary as users browse it: what recognition knows, and how each sign is made."""
+
+from collections import Counter
+from enum import StrEnum
+
+from sqlalchemy import select
+
+from anamel.core.database import db
+from anamel.core.pagination import Page, PageQuery
+from anamel.features.accounts.models import User
+from anamel.features.contributions.examples import count_examples, list_prompts
+from anamel.features.contributions.models import Contribution, ContributionStatus
+from anamel.features.signs.paging import paginate_sequence
+from anamel.features.signs.vocabulary import CATEGORIES, Sign, filter_signs, get_sign, load_signs
+from anamel.recognition.animation import get_sign_animation
+from anamel.recognition.vocabulary import Category
+
+MAX_COMMUNITY_ANIMATION_COUNT = 3
+
+
+class SignScope(StrEnum):
+    # Signs that recognition has an example of.
+    KNOWN = "known"
+    # Signs that accept contributions.
+    CONTRIBUTABLE = "contributable"
+    # Contributable signs that the user has not given, those with the fewest examples first.
+    NEEDED = "needed"
+
+
+class AnimationSource(StrEnum):
+    BASE = "base"
+    COMMUNITY = "community"
+
+
+class SignQuery(PageQuery, total=False):
+    search: str
+    category: str
+    scope: SignScope
+
+
+def _is_known(sign: Sign, counts: Counter[str]) -> bool:
+    return counts[sign.id] > 0 or sign.category == Category.LETTERS
+
+
+def _describe_sign(sign: Sign, counts: Counter[str]) -> dict[str, object]:
+    return {
+        **vars(sign),
+        "example_count": counts[sign.id],
+        "is_known": _is_known(sign, counts),
+        "accepts_contributions": sign.accepts_contributions,
+    }
+
+
+def list_signs(user: User, query: SignQuery) -> Page:
+    counts = count_examples()
+    match query.get("scope", SignScope.KNOWN):
+        case SignScope.KNOWN:
+            signs = [sign for sign in load_signs().values() if _is_known(sign, counts)]
+        case SignScope.CONTRIBUTABLE:
+            signs = [sign for sign in load_signs().values() if sign.accepts_contributions]
+        case SignScope.NEEDED:
+            signs = list_prompts(user, counts)
+    matches = filter_signs(signs, query.get("search", ""), query.get("category", ""))
+    page = paginate_sequence(matches, query)
+    return Page([_describe_sign(sign, counts) for sign in page.items], page.next_cursor)
+
+
+def list_categories() -> list[dict[str, object]]:
+    """Return each category that has a known sign."""
+    counts = count_examples()
+    sizes = Counter(sign.category for sign in load_signs().values() if _is_known(sign, counts))
+    return [{"category": name, "sign_count": sizes[name]} for name in CATEGORIES if sizes[name]]
+
+
+def describe_sign_with_animations(sign_id: str) -> dict[str, object]:
+    sign = get_sign(sign_id)
+    return {**_describe_sign(sign, count_examples()), "animations": _list_animations(sign)}
+
+
+def _list_animations(sign: Sign) -> list[dict[str, object]]:
+    animations: list[dict[str, object]] = []
+    if base_animation := get_sign_animation(sign.id):
+        animations.append(
+            {"source": AnimationSource.BASE, "keyframes": base_animation.to_keyframes()}
+        )
+    statement = (
+        select(Contribution.keyframes)
+        .filter_by(sign_id=sign.id, status=ContributionStatus.ACCEPTED, dictionary_consent=True)
+        .order_by(Contribution.reviewed_at, Contribution.id)
+        .limit(MAX_COMMUNITY_ANIMATION_COUNT)
+    )
+    return animations + [
+        {"source": AnimationSource.COMMUNITY, "keyframes": keyframes}
+        for keyframes in db.session.scalars(statement)
+    ]
