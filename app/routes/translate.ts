@@ -1,3 +1,5 @@
+import { TranslateScreen } from '@/src/components/views/translate/TranslateScreen';
+
 import type { FeatureRoutes } from './types';
 
-export const translateRoutes: FeatureRoutes = {};
+export const translateRoutes: FeatureRoutes = { tabScreen: TranslateScreen };

@@ -8,8 +8,8 @@ class TranslationStartSchema(RequestSchema):
     mode = fields.Enum(Mode, by_value=True, required=True)
 
 
-class TranslationStopSchema(RequestSchema):
-    pass
+class TranslationSignalSchema(RequestSchema):
+    """The empty payload of an event whose name says everything."""
 
 
 class TranslationFrameSchema(RequestSchema):

@@ -1,3 +1,0 @@
-import type { CameraAdapter } from '@/src/device/camera/types';
-
-export const fakeCamera: CameraAdapter = {};

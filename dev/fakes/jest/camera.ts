@@ -1,5 +1,0 @@
-import type { CameraAdapter } from '@/src/device/camera/types';
-
-export function createFakeCamera(): CameraAdapter {
-  return {};
-}

@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNavigation } from '@react-navigation/native';
+import { selectionAsync } from 'expo-haptics';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Camera from 'lucide-react-native/icons/camera';
+import Square from 'lucide-react-native/icons/square';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+
+import type { TranslationMode } from '@/src/api/translation';
+import { Button } from '@/src/components/atoms/Button';
+import { IconButton } from '@/src/components/atoms/IconButton';
+import { SegmentedControl } from '@/src/components/atoms/SegmentedControl';
+import { Row } from '@/src/components/atoms/Stack';
+import { Text } from '@/src/components/atoms/Text';
+import { Toggle } from '@/src/components/atoms/Toggle';
+import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
+import { Screen } from '@/src/components/blocks/Screen';
+import { SignCapture } from '@/src/components/blocks/SignCapture';
+import { SpeechFeedback } from '@/src/components/blocks/SpeechFeedback';
+import { isUncertain } from '@/src/helpers/transcript';
+import { useAction } from '@/src/hooks/useAction';
+import { useSignCapture } from '@/src/hooks/useSignCapture';
+import { useSpeech } from '@/src/hooks/useSpeech';
+import { showToast } from '@/src/store/toastStore';
+import { sizes } from '@/src/theme';
+
+import { TranscriptCard } from './TranscriptCard';
+import { useTranscript } from './useTranscript';
+
+export function TranslateScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [mode, setMode] = useState<TranslationMode>('words');
+  const [isAutoSpeaking, setIsAutoSpeaking] = useState(false);
+  const transcript = useTranscript();
+  const speech = useSpeech();
+  const capture = useSignCapture({
+    mode,
+    hasIdlePreview: true,
+    onSegment(segment) {
+      transcript.addSegment(segment);
+      // A phone without a vibration motor rejects; the word is on the screen anyway.
+      selectionAsync().catch(() => {});
+      if (isAutoSpeaking && mode === 'words' && !isUncertain(segment)) {
+        speech.speak(segment.text, { shouldQueue: true });
+      } else if (speech.status === 'finished') {
+        // "Spoken" would otherwise seem to cover the new word too.
+        speech.stop();
+      }
+    },
+  });
+  const saving = useAction(async () => {
+    await transcript.save();
+    showToast(t('translate.saved'));
+  });
+  const hasText = transcript.segments.length > 0;
+  const isSpeaking = speech.status === 'speaking';
+
+  return (
+    <Screen
+      title={t('translate.title')}
+      headerActions={
+        <>
+          <SegmentedControl
+            label={t('translate.mode')}
+            value={mode}
+            onChange={setMode}
+            options={[
+              { value: 'words', label: t('translate.words') },
+              { value: 'letters', label: t('translate.letters') },
+            ]}
+          />
+          <IconButton
+            icon={BookOpen}
+            label={t('translate.dictionary')}
+            onPress={() => navigation.navigate('Dictionary')}
+          />
+        </>
+      }
+      footer={
+        <>
+          <ErrorNotice error={saving.error} />
+          <Row gap="xs">
+            <Button
+              label={t(
+                capture.isRunning ? 'translate.stop' : 'translate.start',
+              )}
+              icon={capture.isRunning ? Square : Camera}
+              disabled={!capture.isRunning && !capture.canStart}
+              onPress={capture.isRunning ? capture.stop : capture.start}
+              grow
+              style={{ flex: 1.3 }}
+            />
+            <Button
+              label={t(
+                isSpeaking ? 'translate.stopSpeaking' : 'translate.speak',
+              )}
+              icon={isSpeaking ? VolumeX : Volume2}
+              variant="outline"
+              disabled={!hasText && !isSpeaking}
+              onPress={() =>
+                isSpeaking ? speech.stop() : speech.speak(transcript.text)
+              }
+              grow
+            />
+            <IconButton
+              icon={Bookmark}
+              label={t(transcript.isSaved ? 'common.saved' : 'common.save')}
+              variant="outline"
+              size={sizes.button}
+              isFilled={transcript.isSaved}
+              isLoading={saving.isPending}
+              disabled={!hasText}
+              onPress={() => saving.run()}
+            />
+          </Row>
+        </>
+      }
+    >
+      <SignCapture
+        capture={capture}
+        footer={hasText && <SpeechFeedback speech={speech} />}
+      />
+      <TranscriptCard
+        transcript={transcript}
+        placeholder={t(
+          capture.isRunning
+            ? 'translate.emptyStreaming'
+            : 'translate.emptyIdle',
+        )}
+      >
+        {mode === 'words' ? (
+          <Toggle
+            kind="switch"
+            label={t('translate.autoSpeak')}
+            value={isAutoSpeaking}
+            onChange={setIsAutoSpeaking}
+          />
+        ) : (
+          <Text variant="caption" color="secondaryText">
+            {t('translate.lettersHint')}
+          </Text>
+        )}
+      </TranscriptCard>
+    </Screen>
+  );
+}

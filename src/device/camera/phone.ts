@@ -1,3 +1,0 @@
-import type { CameraAdapter } from './types';
-
-export const cameraAdapter: CameraAdapter = {};
