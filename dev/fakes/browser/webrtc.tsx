@@ -21,6 +21,15 @@ class BlockedPeerConnection extends RTCPeerConnection {
   }
 }
 
+/** A phone delivers the sensor's whole picture, where a browser would crop a portrait one. */
+function getUserMedia(constraints?: MediaStreamConstraints) {
+  const video = { ...(constraints?.video as object), resizeMode: 'none' };
+  return navigator.mediaDevices.getUserMedia({
+    ...constraints,
+    video: video as MediaTrackConstraints,
+  });
+}
+
 function VideoView({ stream, fit, isMirrored, style }: VideoViewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
 
@@ -52,8 +61,7 @@ function VideoView({ stream, fit, isMirrored, style }: VideoViewProps) {
 
 export const fakeWebrtc: WebrtcAdapter = {
   VideoView,
-  openLocalMedia: (options) =>
-    openStandardMedia(navigator.mediaDevices, options),
+  openLocalMedia: (options) => openStandardMedia({ getUserMedia }, options),
   createPeerConnection: (options) =>
     createStandardConnection(
       state.isBlocked ? BlockedPeerConnection : RTCPeerConnection,

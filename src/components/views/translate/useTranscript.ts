@@ -8,7 +8,6 @@ import type {
   TranslationSegment,
 } from '@/src/api/translation';
 import { joinSegments, removeSegment } from '@/src/helpers/transcript';
-import { invalidateQueries } from '@/src/hooks/useQuery';
 
 export interface TranscriptSegment extends TranslationSegment {
   id: string;
@@ -79,7 +78,6 @@ export function useTranscript() {
         text: markedText,
       });
       setSavedText(markedText);
-      void invalidateQueries('/saved-items');
     },
   };
 }
