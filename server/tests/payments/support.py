@@ -2,6 +2,7 @@
 
 import json
 
+from anamel.features.payments.operations import list_subject_payments
 from anamel.integrations.registry import get_integrations
 from dev.fakes.payment_gateway import WEBHOOK_HEADER, sign_webhook
 
@@ -25,3 +26,9 @@ def pay(client, payment_id):
 def send_webhook(client, **event):
     body = json.dumps(event).encode()
     return client.post("/payments/webhook", data=body, headers={WEBHOOK_HEADER: sign_webhook(body)})
+
+
+def get_kept_amount(subject_id):
+    """Return what the gateway charged for a subject, less what it refunded."""
+    intent_ids = [payment.intent_id for payment in list_subject_payments(subject_id)]
+    return sum(get_gateway().get_balance(intent_id) for intent_id in intent_ids if intent_id)

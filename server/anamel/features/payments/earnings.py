@@ -31,10 +31,10 @@ def record_earning(
     *,
     title: str | None = None,
     minutes: int = 0,
-) -> None:
-    """Credit `gross_amount` less commission. The platform funds what exceeds `paid_amount`."""
+) -> int:
+    """Credit and return `gross_amount` less commission. The platform funds the unpaid part."""
     if gross_amount == 0:
-        return
+        return 0
     commission = calculate_percentage(gross_amount, get_config().commission_percent)
     earning = Earning(
         provider_id=provider_id,
@@ -48,6 +48,7 @@ def record_earning(
         platform_funded_amount=gross_amount - paid_amount,
     )
     db.session.add(earning)
+    return earning.amount
 
 
 def list_subject_earnings(subject_id: uuid.UUID) -> Sequence[Earning]:
