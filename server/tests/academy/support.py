@@ -1,0 +1,42 @@
+"""Steps that the academy's tests share."""
+
+from anamel.features.media.models import MediaKind
+from tests.academy.factories import VideoRowFactory
+from tests.payments.support import pay
+
+
+def attempt_quiz(client, quiz, correct_count):
+    answers = [
+        {"questionId": str(question.id), "optionIndex": int(index >= correct_count)}
+        for index, question in enumerate(quiz.questions)
+    ]
+    return client.post(f"/quizzes/{quiz.id}/attempts", json={"answers": answers})
+
+
+def complete_lesson(client, lesson):
+    return client.put(f"/lessons/{lesson.id}/completion")
+
+
+def get_enrollment(client, course):
+    return client.get(f"/courses/{course.id}").json["enrollment"]
+
+
+def list_certificates(client):
+    return client.get("/certificates").json["items"]
+
+
+def list_notification_types(client):
+    return [item["type"] for item in client.get("/notifications").json["items"]]
+
+
+def start_purchase(client, course, price=None):
+    return client.post(f"/courses/{course.id}/purchase", json={"price": price or course.price})
+
+
+def buy_course(client, course):
+    return pay(client, start_purchase(client, course).json["id"])
+
+
+def submit_clip(client, user, lesson, video=None):
+    video = video or VideoRowFactory(owner_id=user.id, kind=MediaKind.SUBMISSION)
+    return client.post("/submissions", json={"lessonId": str(lesson.id), "videoId": str(video.id)})
