@@ -1,0 +1,20 @@
+from datetime import timedelta
+
+from celery import shared_task
+from sqlalchemy import select
+
+from anamel.core.database import db
+from anamel.core.tasks import schedule_periodic_task
+from anamel.features.erasure.models import ErasureRequest
+from anamel.features.erasure.operations import attempt_erasure
+
+
+@shared_task
+def resume_erasures() -> None:
+    """Finish the deletions that a crash or an error interrupted."""
+    statement = select(ErasureRequest.id).order_by(ErasureRequest.created_at)
+    for request_id in db.session.scalars(statement).all():
+        attempt_erasure(request_id)
+
+
+schedule_periodic_task(resume_erasures, timedelta(minutes=1))
