@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
-from anamel.core.errors import NotFoundError
+from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.core.realtime import SIGNED_IN_ROOM
 from anamel.features.contributions.events import campaign_update_event
 from anamel.features.contributions.models import Campaign, Contribution, ContributionStatus
@@ -44,11 +44,8 @@ def describe_current_campaign() -> dict[str, object]:
     return {"campaign": description, "server_time": get_current_time()}
 
 
-def get_campaign(campaign_id: uuid.UUID) -> Campaign:
-    campaign = db.session.get(Campaign, campaign_id)
-    if campaign is None:
-        raise NotFoundError("Campaign", campaign_id)
-    return campaign
+def list_campaigns(query: PageQuery) -> Page:
+    return paginate(select(Campaign), query, Campaign.start_at, Campaign.id)
 
 
 def save_campaign(

@@ -3,9 +3,10 @@ from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from anamel.core.database import Entity
+from anamel.features.accounts.models import User
 from anamel.features.signs.models import SignClip
 
 
@@ -59,3 +60,5 @@ class Contribution(SignClip):
     # Set by a reviewer. A clip that the worker refused has `refusal` instead.
     rejection_reason: Mapped[RejectionReason | None]
     reviewed_at: Mapped[datetime | None]
+
+    user: Mapped[User] = relationship()

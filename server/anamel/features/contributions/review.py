@@ -2,11 +2,13 @@
 
 import uuid
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import joinedload
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.errors import ConflictError, NotFoundError
+from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.core.transactions import acquire_transaction_lock
 from anamel.features.contributions.community import get_community_model
 from anamel.features.contributions.events import contribution_update_event
@@ -38,6 +40,23 @@ _REJECTED_NOTIFICATION = NotificationTemplate(
         en="We didn't use your “{sign}” clip. Tap to see why.",
     ),
 )
+
+
+def count_awaiting_review() -> int:
+    statement = select(func.count()).where(Contribution.status == ContributionStatus.UPLOADED)
+    return db.session.scalars(statement).one()
+
+
+def list_contributions(query: PageQuery, status: ContributionStatus, **filters: object) -> Page:
+    """The review queue starts with its oldest clip, and every other list with its newest."""
+    statement = select(Contribution).filter_by(status=status, **filters)
+    return paginate(
+        statement.options(joinedload(Contribution.user)),
+        query,
+        Contribution.created_at,
+        Contribution.id,
+        descending=status is not ContributionStatus.UPLOADED,
+    )
 
 
 def get_contribution(contribution_id: uuid.UUID, *, lock: bool = False) -> Contribution:

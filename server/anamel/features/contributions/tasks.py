@@ -2,14 +2,14 @@ import uuid
 
 from celery import shared_task
 
-from anamel.core.tasks import VIDEO_QUEUE, schedule_periodic_task
+from anamel.core.tasks import route_to_video_queue, schedule_periodic_task
 from anamel.core.transactions import commit
 from anamel.features.contributions.events import contribution_update_event
 from anamel.features.contributions.models import Contribution, ContributionStatus
 from anamel.features.signs.clips import RECOVERY_INTERVAL, enqueue_stalled_clips, extract_clip
 
 
-@shared_task(queue=VIDEO_QUEUE)
+@shared_task
 def process_contribution(contribution_id: str) -> None:
     if contribution := extract_clip(Contribution, uuid.UUID(contribution_id)):
         contribution.status = (
@@ -25,4 +25,5 @@ def recover_contributions() -> None:
     commit()
 
 
+route_to_video_queue(process_contribution)
 schedule_periodic_task(recover_contributions, RECOVERY_INTERVAL)

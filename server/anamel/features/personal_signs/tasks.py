@@ -4,7 +4,7 @@ from datetime import timedelta
 from celery import shared_task
 
 from anamel.core.clock import get_current_time
-from anamel.core.tasks import VIDEO_QUEUE, schedule_periodic_task
+from anamel.core.tasks import route_to_video_queue, schedule_periodic_task
 from anamel.core.transactions import commit
 from anamel.features.personal_signs.models import PersonalSignTake, TakeStatus
 from anamel.features.signs.clips import (
@@ -18,7 +18,7 @@ from anamel.features.signs.clips import (
 UNSAVED_TAKE_LIFETIME = timedelta(days=1)
 
 
-@shared_task(queue=VIDEO_QUEUE)
+@shared_task
 def process_take(take_id: str) -> None:
     if take := extract_clip(PersonalSignTake, uuid.UUID(take_id)):
         take.status = TakeStatus.REFUSED if take.refusal else TakeStatus.READY
@@ -38,4 +38,5 @@ def clean_up_takes() -> None:
     commit()
 
 
+route_to_video_queue(process_take)
 schedule_periodic_task(clean_up_takes, RECOVERY_INTERVAL)

@@ -1,0 +1,116 @@
+import uuid
+
+from flask import Blueprint, flash, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+from marshmallow import fields
+
+from anamel.admin_console.access import record_access
+from anamel.admin_console.formatting import format_label
+from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
+from anamel.core.database import db
+from anamel.core.schemas import RequestSchema, TextField
+from anamel.core.transactions import commit
+from anamel.features.contributions import review
+from anamel.features.contributions.examples import count_examples
+from anamel.features.contributions.models import ContributionStatus, RejectionReason
+from anamel.features.media.models import Media
+from anamel.features.media.urls import create_media_url, create_poster_url
+from anamel.features.signs.vocabulary import load_signs
+
+blueprint = Blueprint("contributions", __name__, url_prefix="/contributions")
+navigation = [
+    NavigationEntry(
+        "Contributions",
+        "contributions.list_contributions",
+        Section.COMMUNITY,
+        count_pending=review.count_awaiting_review,
+    )
+]
+user_links = [UserLink("Contributions", "contributions.list_contributions")]
+
+STATUS_LABELS = {
+    ContributionStatus.UPLOADED: "To review",
+    ContributionStatus.ACCEPTED: "Accepted",
+    ContributionStatus.REJECTED: "Rejected",
+    ContributionStatus.PROCESSING: "Processing",
+}
+
+
+class ContributionFilterSchema(RequestSchema):
+    status = fields.Enum(
+        ContributionStatus, by_value=True, load_default=ContributionStatus.UPLOADED
+    )
+    sign_id = TextField(max_length=100)
+    user_id = fields.UUID()
+
+
+class RejectionFormSchema(RequestSchema):
+    reason = fields.Enum(RejectionReason, by_value=True, required=True)
+
+
+@blueprint.get("")
+def list_contributions() -> str:
+    filters = load_query(ContributionFilterSchema)
+    return render_template(
+        "contributions/list.html",
+        page=review.list_contributions(get_page_query(), **filters),
+        filters=filters,
+        signs=load_signs(),
+        status_labels=STATUS_LABELS,
+    )
+
+
+@blueprint.get("/<uuid:contribution_id>")
+def show_contribution(contribution_id: uuid.UUID) -> str:
+    contribution = review.get_contribution(contribution_id)
+    media = db.session.get(Media, contribution.media_id) if contribution.media_id else None
+    is_reviewable = contribution.status is ContributionStatus.UPLOADED
+    record_access("Viewed a contribution", contribution.id, contribution.user_id)
+    return render_template(
+        "contributions/detail.html",
+        contribution=contribution,
+        signs=load_signs(),
+        example_count=count_examples()[contribution.sign_id],
+        video_url=media and create_media_url(media),
+        poster_url=media and create_poster_url(media),
+        is_reviewable=is_reviewable,
+        candidates=review.rank_contribution(contribution) if is_reviewable else [],
+        takeovers=review.find_takeovers(contribution) if is_reviewable else [],
+        reasons=[(reason, format_label(reason)) for reason in RejectionReason],
+        status_labels=STATUS_LABELS,
+    )
+
+
+def _redirect_to_next_contribution() -> ResponseReturnValue:
+    queue = review.list_contributions({"limit": 1}, status=ContributionStatus.UPLOADED).items
+    if queue:
+        return redirect(url_for(".show_contribution", contribution_id=queue[0].id))
+    return redirect(url_for(".list_contributions"))
+
+
+@blueprint.post("/<uuid:contribution_id>/accept")
+def accept_contribution(contribution_id: uuid.UUID) -> ResponseReturnValue:
+    review.accept_contribution(contribution_id)
+    record_access("Accepted a contribution", contribution_id)
+    commit()
+    flash("The clip is accepted. Translate uses it within a minute.", "success")
+    return _redirect_to_next_contribution()
+
+
+@blueprint.post("/<uuid:contribution_id>/reject")
+def reject_contribution(contribution_id: uuid.UUID) -> ResponseReturnValue:
+    review.reject_contribution(contribution_id, **load_form(RejectionFormSchema))
+    record_access("Rejected a contribution", contribution_id)
+    commit()
+    flash("The clip is rejected and its video deleted.", "success")
+    return _redirect_to_next_contribution()
+
+
+@blueprint.post("/<uuid:contribution_id>/delete")
+def delete_contribution(contribution_id: uuid.UUID) -> ResponseReturnValue:
+    review.delete_contribution(contribution_id)
+    record_access("Deleted a contribution", contribution_id)
+    commit()
+    flash("The clip is deleted. Translate forgets it within a minute.", "success")
+    return redirect(url_for(".list_contributions", status=ContributionStatus.ACCEPTED))

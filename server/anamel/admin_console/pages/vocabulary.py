@@ -1,0 +1,69 @@
+from flask import Blueprint, flash, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+from marshmallow import fields, validate
+
+from anamel.admin_console.access import record_access
+from anamel.admin_console.formatting import format_label
+from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.navigation import NavigationEntry, Section
+from anamel.core.schemas import RequestSchema, TextField
+from anamel.core.transactions import commit
+from anamel.features.contributions.examples import count_examples
+from anamel.features.contributions.review import delete_added_sign
+from anamel.features.signs import vocabulary
+from anamel.features.signs.paging import paginate_sequence
+
+blueprint = Blueprint("vocabulary", __name__, url_prefix="/vocabulary")
+navigation = [NavigationEntry("Vocabulary", "vocabulary.list_signs", Section.COMMUNITY)]
+
+CATEGORY_OPTIONS = [(category, format_label(category)) for category in vocabulary.CATEGORIES]
+
+
+class SignFilterSchema(RequestSchema):
+    search = TextField(max_length=254)
+    category = fields.String(validate=validate.OneOf(vocabulary.CATEGORIES))
+
+
+class SignFormSchema(RequestSchema):
+    text_ar = TextField(max_length=vocabulary.MAX_TEXT_LENGTH, required=True)
+    text_en = TextField(max_length=vocabulary.MAX_TEXT_LENGTH, required=True)
+    category = fields.String(required=True, validate=validate.OneOf(vocabulary.CATEGORIES))
+
+
+@blueprint.get("")
+def list_signs() -> str:
+    filters = load_query(SignFilterSchema)
+    signs = vocabulary.filter_signs(vocabulary.load_signs().values(), **filters)
+    return render_template(
+        "vocabulary/list.html",
+        page=paginate_sequence(signs, get_page_query()),
+        counts=count_examples(),
+        categories=CATEGORY_OPTIONS,
+        category=filters.get("category"),
+    )
+
+
+@blueprint.get("/new")
+@blueprint.get("/<sign_id>")
+def show_sign_form(sign_id: str | None = None) -> str:
+    sign = vocabulary.get_sign(sign_id) if sign_id else None
+    return render_template("vocabulary/form.html", sign=sign, categories=CATEGORY_OPTIONS)
+
+
+@blueprint.post("/new")
+@blueprint.post("/<sign_id>")
+def save_sign(sign_id: str | None = None) -> ResponseReturnValue:
+    sign = vocabulary.save_sign(sign_id, **load_form(SignFormSchema))
+    record_access("Saved a sign", sign.id)
+    commit()
+    flash("The sign is saved.", "success")
+    return redirect(url_for(".list_signs", search=sign.text_ar))
+
+
+@blueprint.post("/<sign_id>/delete")
+def delete_sign(sign_id: str) -> ResponseReturnValue:
+    delete_added_sign(sign_id)
+    record_access("Deleted a sign", sign_id)
+    commit()
+    flash("The sign is deleted.", "success")
+    return redirect(url_for(".list_signs"))
