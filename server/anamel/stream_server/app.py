@@ -11,6 +11,7 @@ from anamel.app import init_services
 from anamel.core.config import Config
 from anamel.integrations.registry import Integrations
 from anamel.stream_server.context import StreamContext
+from anamel.stream_server.recording import RecordingNamespace
 from anamel.stream_server.sdp import CandidateFilter, is_public_candidate
 from anamel.stream_server.translation import TranslationNamespace
 
@@ -33,6 +34,7 @@ def create_stream_app(context: StreamContext) -> web.Application:
     )
     translation = TranslationNamespace(context)
     server.register_namespace(translation)
+    server.register_namespace(RecordingNamespace(context))
 
     async def get_health(_request: web.Request) -> web.Response:
         capacity = context.config.stream_capacity

@@ -1,5 +1,7 @@
 import uuid
 
+from anamel.core.transactions import commit
+from anamel.features.moderation import erasure
 from anamel.features.moderation.operations import is_blocked, list_reports
 from tests.support.factories import UserFactory
 
@@ -43,3 +45,28 @@ def test_report_of_unknown_user_is_refused(client):
     response = client.post("/reports", json={"userId": uuid.uuid4(), "reason": "abuse"})
 
     assert response.status_code == 404
+
+
+def submit_report(client):
+    body = {"userId": UserFactory().id, "reason": "other", "details": "Was late"}
+    client.post("/reports", json=body)
+    return list_reports({}, is_resolved=False).items[0]
+
+
+def test_resolved_report_leaves_the_open_list(client, console_client):
+    report = submit_report(client)
+    assert "Was late" in console_client.get("/reports").text
+
+    console_client.submit_form(f"/reports/{report.id}/resolve")
+
+    assert "Was late" not in console_client.get("/reports").text
+    assert "Was late" in console_client.get("/reports?state=resolved").text
+
+
+def test_deleting_the_reporter_erases_their_words(client, user):
+    report = submit_report(client)
+
+    erasure.delete_user_account(user.id)
+    commit()
+
+    assert report.details == ""

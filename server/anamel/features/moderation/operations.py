@@ -1,6 +1,6 @@
 import uuid
 
-from sqlalchemy import CompoundSelect, delete, literal, select, union_all
+from sqlalchemy import CompoundSelect, delete, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from anamel.core.clock import get_current_time
@@ -69,6 +69,10 @@ def report_user(
 def list_reports(query: PageQuery, *, is_resolved: bool) -> Page:
     statement = select(Report).where(Report.resolved_at.is_not(None) == is_resolved)
     return paginate(statement, query, Report.created_at, Report.id)
+
+
+def count_open_reports() -> int:
+    return db.session.scalars(select(func.count()).where(Report.resolved_at.is_(None))).one()
 
 
 def resolve_report(report_id: uuid.UUID) -> None:

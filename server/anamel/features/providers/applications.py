@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, func, select
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
@@ -87,6 +87,11 @@ def list_applications(status: ProviderStatus, search: str, query: PageQuery) -> 
     return paginate(
         statement, query, *sort_columns, descending=status is not ProviderStatus.PENDING
     )
+
+
+def count_pending_applications() -> int:
+    statement = select(func.count()).where(ProviderProfile.status == ProviderStatus.PENDING)
+    return db.session.scalars(statement).one()
 
 
 def _change_status(

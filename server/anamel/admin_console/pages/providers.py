@@ -1,0 +1,91 @@
+import uuid
+
+from flask import Blueprint, flash, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+from marshmallow import fields
+
+from anamel.admin_console.access import record_access
+from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.navigation import NavigationEntry, Section
+from anamel.core.schemas import RequestSchema, TextField
+from anamel.core.transactions import commit
+from anamel.features.media.models import MediaKind
+from anamel.features.providers import applications
+from anamel.features.providers.models import ProviderStatus
+from anamel.features.providers.profiles import get_provider
+from anamel.features.suspensions import operations as suspensions
+
+blueprint = Blueprint("providers", __name__, url_prefix="/providers")
+navigation = [
+    NavigationEntry(
+        "Providers",
+        "providers.list_providers",
+        Section.INTERPRETERS,
+        applications.count_pending_applications,
+    )
+]
+
+
+class ProviderFilterSchema(RequestSchema):
+    status = fields.Enum(ProviderStatus, by_value=True, load_default=ProviderStatus.PENDING)
+    search = TextField(max_length=254, load_default="")
+
+
+class DecisionFormSchema(RequestSchema):
+    reason = TextField(max_length=500, required=True)
+
+
+@blueprint.get("")
+def list_providers() -> str:
+    filters = load_query(ProviderFilterSchema)
+    return render_template(
+        "providers/list.html",
+        page=applications.list_applications(**filters, query=get_page_query()),
+        status=filters["status"],
+        status_options=[(status.value, status.capitalize()) for status in ProviderStatus],
+    )
+
+
+@blueprint.get("/<uuid:provider_id>")
+def show_provider(provider_id: uuid.UUID) -> str:
+    return render_template(
+        "providers/detail.html",
+        provider=get_provider(provider_id),
+        document_count=len(applications.list_documents(provider_id)),
+    )
+
+
+@blueprint.get("/<uuid:provider_id>/documents")
+def show_documents(provider_id: uuid.UUID) -> str:
+    provider = get_provider(provider_id)
+    documents = applications.list_documents(provider_id)
+    for document in documents:
+        name = "an ID document" if document.kind is MediaKind.ID_DOCUMENT else "a certificate"
+        record_access(f"Viewed {name}", document.id, provider_id)
+    return render_template("providers/documents.html", provider=provider, documents=documents)
+
+
+def _finish_decision(provider_id: uuid.UUID, action: str, message: str) -> ResponseReturnValue:
+    record_access(action, user_id=provider_id)
+    commit()
+    flash(message, "success")
+    return redirect(url_for(".show_provider", provider_id=provider_id))
+
+
+@blueprint.post("/<uuid:provider_id>/approve")
+def approve_provider(provider_id: uuid.UUID) -> ResponseReturnValue:
+    applications.approve_provider(provider_id)
+    return _finish_decision(provider_id, "Approved a provider", "The provider is approved.")
+
+
+@blueprint.post("/<uuid:provider_id>/reject")
+def reject_provider(provider_id: uuid.UUID) -> ResponseReturnValue:
+    applications.reject_provider(provider_id, **load_form(DecisionFormSchema))
+    return _finish_decision(provider_id, "Rejected an application", "The application is rejected.")
+
+
+@blueprint.post("/<uuid:provider_id>/suspend")
+def suspend_provider(provider_id: uuid.UUID) -> ResponseReturnValue:
+    suspensions.suspend_provider(provider_id, **load_form(DecisionFormSchema))
+    message = "The provider is suspended, and the open bookings are refunded."
+    return _finish_decision(provider_id, "Suspended a provider", message)

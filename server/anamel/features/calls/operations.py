@@ -1,0 +1,94 @@
+"""Joining a call, consent to its recording, and the state of its connection."""
+
+import uuid
+from collections.abc import Sequence
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import select
+
+from anamel.core.clock import get_current_time
+from anamel.core.database import db
+from anamel.core.realtime import ServerEvent
+from anamel.features.accounts.models import User
+from anamel.features.bookings import call_operations
+from anamel.features.bookings.models import IS_OPEN, Booking, BookingStatus, EndReason
+from anamel.features.bookings.settlement import settle_call
+from anamel.features.bookings.transitions import lock_booking, lock_participant_booking
+from anamel.features.calls.models import Call
+from anamel.features.calls.relay import list_texts
+from anamel.features.calls.schemas import CallRecordingStateSchema
+from anamel.features.streaming.ice import create_ice_servers
+
+# Phones report every 10 s. The video does not need the API, so a restart of it is tolerated.
+REPORT_TIMEOUT = timedelta(seconds=60)
+
+recording_state_event = ServerEvent("call:recording", CallRecordingStateSchema)
+
+
+def _get_or_create_call(booking: Booking) -> Call:
+    """`booking` must be locked."""
+    call = db.session.get(Call, booking.id) or Call(booking_id=booking.id, booking=booking)
+    db.session.add(call)
+    return call
+
+
+def _publish_recording_state(call: Call) -> None:
+    for user_id in call.booking.participant_ids:
+        recording_state_event.emit_to_user(user_id, call)
+
+
+def join_call(user: User, booking_id: uuid.UUID, consents_to_recording: bool) -> dict[str, Any]:
+    """Enter or re-enter the call with the choice that `user` made on the pre-call screen."""
+    call = _get_or_create_call(call_operations.join_call(user, booking_id))
+    is_user = user.id == call.booking.user_id
+    attribute_name = "user_consented_at" if is_user else "provider_consented_at"
+    if consents_to_recording and not call.booking.is_emergency:
+        setattr(call, attribute_name, getattr(call, attribute_name) or get_current_time())
+    elif call.is_recording:
+        call.recording_stopped_at = get_current_time()
+    elif call.recording_stopped_at is None:
+        setattr(call, attribute_name, None)
+    _publish_recording_state(call)
+    return {
+        "ice_servers": create_ice_servers(user.id),
+        "has_recording_consent": call.has_recording_consent,
+        "texts": list_texts(booking_id),
+    }
+
+
+def stop_recording(user: User, booking_id: uuid.UUID) -> None:
+    call = _get_or_create_call(lock_participant_booking(user, booking_id))
+    call.recording_stopped_at = call.recording_stopped_at or get_current_time()
+    _publish_recording_state(call)
+
+
+def report_connection(user: User, booking_id: uuid.UUID, is_connected: bool) -> None:
+    if is_connected:
+        booking = call_operations.report_connected(user, booking_id)
+        _get_or_create_call(booking).last_connected_at = get_current_time()
+    else:
+        call_operations.report_disconnected(user, booking_id)
+
+
+def list_unreported_booking_ids() -> Sequence[uuid.UUID]:
+    statement = (
+        select(Booking.id)
+        .join(Call)
+        .where(IS_OPEN, Call.last_connected_at < get_current_time() - REPORT_TIMEOUT)
+    )
+    return db.session.scalars(statement).all()
+
+
+def end_unreported_call(booking_id: uuid.UUID) -> None:
+    """End a call that neither phone reports any more, and bill it up to the last report."""
+    booking = lock_booking(booking_id)
+    last_connected_at = db.session.scalar(
+        select(Call.last_connected_at).filter_by(booking_id=booking_id)
+    )
+    if (
+        booking.status == BookingStatus.IN_CALL
+        and last_connected_at is not None
+        and last_connected_at < get_current_time() - REPORT_TIMEOUT
+    ):
+        settle_call(booking, EndReason.CONNECTION_LOST, last_connected_at)
