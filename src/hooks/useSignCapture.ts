@@ -112,6 +112,8 @@ export function useSignCapture({
     }
   }, [isOnline]);
 
+  useEffect(() => () => setError(undefined), [isScreenActive]);
+
   return {
     camera,
     source,

@@ -130,7 +130,8 @@ class TranslationStream:
             frame = await self._track_frames.get()
             try:
                 decode_image = partial(convert_video_frame, frame)
-                result = await self._pipeline.push_frame(decode_image, "track", frame.time * 1000)
+                time_ms = (frame.time or 0) * 1000
+                result = await self._pipeline.push_frame(decode_image, "track", time_ms)
                 await self._send_result(result)
             finally:
                 self._track_frames.task_done()

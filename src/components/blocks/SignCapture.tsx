@@ -6,6 +6,7 @@ import cameraEmoji from '@iconify-icons/fluent-emoji-flat/camera';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { hasErrorCode } from '@/src/api/errors';
 import { IconButton } from '@/src/components/atoms/IconButton';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Spinner } from '@/src/components/atoms/Spinner';
@@ -48,7 +49,7 @@ export function SignCapture({ capture, footer, style }: SignCaptureProps) {
   const { kind } = capture.source;
   return (
     <Column gap="xs" style={[{ flexGrow: 1 }, style]}>
-      {capture.isOnline || capture.error !== undefined ? (
+      {capture.isOnline || hasErrorCode(capture.error, 'connection_lost') ? (
         <ErrorNotice error={capture.error} />
       ) : (
         <Notice icon={WifiOff} message={t('signCapture.offline')} />
