@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LogIn from 'lucide-react-native/icons/log-in';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Siren from 'lucide-react-native/icons/siren';
 
 import { Button } from '@/src/components/atoms/Button';
 import { Gradient } from '@/src/components/atoms/Gradient';
@@ -11,23 +15,58 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { LanguageSwitch } from '@/src/components/blocks/LanguageSwitch';
 import { Screen } from '@/src/components/blocks/Screen';
+import { usePoliceSmsNumber } from '@/src/hooks/usePoliceSmsNumber';
 import { useSessionStore } from '@/src/store/sessionStore';
 import { createStyles, radii, spacing } from '@/src/theme';
+
+const MIN_FULL_HERO_HEIGHT = 720;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const hasExpiredSession = useSessionStore((state) => state.userId !== null);
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
+  // Caches the number while there is a connection, ahead of an emergency without one.
+  usePoliceSmsNumber();
 
   return (
     <Screen
       footer={
-        <Button
-          label={t('welcome.signIn')}
-          icon={LogIn}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <>
+          <Text variant="caption" color="secondaryText" align="center">
+            {t('welcome.withoutAccount')}
+          </Text>
+          <Button
+            label={t('home.emergency')}
+            icon={Siren}
+            variant="emergency"
+            onPress={() => navigation.navigate('Emergency')}
+            style={styles.emergencyButton}
+          />
+          <Row gap="xs" align="stretch">
+            <Button
+              label={t('home.boards')}
+              icon={LayoutGrid}
+              variant="outline"
+              grow
+              onPress={() => navigation.navigate('GuestBoards')}
+            />
+            <Button
+              label={t('home.conversation')}
+              icon={MessagesSquare}
+              variant="outline"
+              grow
+              onPress={() => navigation.navigate('Conversation')}
+            />
+          </Row>
+          <View style={styles.divider} />
+          <Button
+            label={t('welcome.signIn')}
+            icon={LogIn}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
       }
     >
       <Row justify="space-between" gap="sm" wrap>
@@ -40,7 +79,7 @@ export function WelcomeScreen() {
       <Column gap="md" align="center" justify="center" style={styles.hero}>
         <Gradient from="heroStart" to="heroEnd" />
         <Column style={styles.halo}>
-          <Logo size={104} color="onDark" />
+          <Logo size={isCompact ? 48 : 104} color="onDark" />
         </Column>
         <Column>
           <Text variant="title" color="onDark" align="center">
@@ -62,6 +101,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.hero,
     overflow: 'hidden',
     backgroundColor: colors.heroStart,
+  },
+  emergencyButton: { minHeight: 64 },
+  divider: {
+    height: 1,
+    marginVertical: spacing.xxs,
+    backgroundColor: colors.border,
   },
   halo: {
     padding: spacing.lg,

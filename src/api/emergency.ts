@@ -1,0 +1,19 @@
+import { type Schemas, callApi } from './client';
+
+export type MedicalDetails = Schemas['MedicalDetails'];
+
+export function fetchMedicalCard(): Promise<Schemas['StoredMedicalCard']> {
+  return callApi((client) => client.GET('/me/medical-card'));
+}
+
+export function sendMedicalCard(
+  body: Schemas['MedicalCard'],
+): Promise<Schemas['StoredMedicalCard']> {
+  return callApi((client) => client.PUT('/me/medical-card', { body }));
+}
+
+export function fetchEmergencySettings(): Promise<
+  Schemas['EmergencySettings']
+> {
+  return callApi((client) => client.GET('/emergency/settings'));
+}

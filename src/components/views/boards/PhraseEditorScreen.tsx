@@ -1,0 +1,194 @@
+import { useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { object, string } from 'yup';
+
+import { Button } from '@/src/components/atoms/Button';
+import { Notice } from '@/src/components/atoms/Notice';
+import { Column } from '@/src/components/atoms/Stack';
+import { Text } from '@/src/components/atoms/Text';
+import { BoardChips } from '@/src/components/blocks/BoardChips';
+import { DraftNotice } from '@/src/components/blocks/DraftNotice';
+import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
+import { FormTextField } from '@/src/components/blocks/FormTextField';
+import { Screen } from '@/src/components/blocks/Screen';
+import { useAction } from '@/src/hooks/useAction';
+import { useFormDraft } from '@/src/hooks/useFormDraft';
+import { useRouteParams } from '@/src/hooks/useRouteParams';
+import { getLanguage } from '@/src/locale/i18n';
+import { BOARD_CATEGORIES } from '@/src/locale/phrases';
+import { DEFAULT_SYMBOL, parseSymbolName } from '@/src/locale/phrases/symbols';
+import { useBoardsStore } from '@/src/store/boardsStore';
+import {
+  MAX_PHRASE_COUNT,
+  NEW_PHRASE_KEY,
+  type PhraseFields,
+  savePhrase,
+  setPhraseDraft,
+  usePhrasesStore,
+} from '@/src/store/phrasesStore';
+
+import { SymbolPicker } from './SymbolPicker';
+
+const MAX_TEXT_LENGTH = 200;
+
+export interface PhraseEditorParams {
+  /** The phrase to edit. Without it the editor adds one. */
+  phraseId?: string;
+  /** Fills a new phrase, such as with a search that found nothing. */
+  initialText?: string;
+}
+
+function createPhraseSchema(requiredMessage: string) {
+  const createText = (otherName: string) =>
+    string()
+      .trim()
+      .defined()
+      .test('anyText', requiredMessage, (text, { parent }) =>
+        Boolean(text || parent[otherName].trim()),
+      );
+  return object({
+    textAr: createText('textEn'),
+    textEn: createText('textAr'),
+    vowelledText: string().trim().defined(),
+    icon: string().defined(),
+    boardCategory: string().oneOf(BOARD_CATEGORIES).defined(),
+  });
+}
+
+function readSavedFields({
+  phraseId,
+  initialText = '',
+}: PhraseEditorParams): PhraseFields {
+  const { records } = usePhrasesStore.getState();
+  const isEnglish = /^[^\u0600-\u06ff]+$/.test(initialText);
+  const {
+    textAr = isEnglish ? '' : initialText,
+    textEn = isEnglish ? initialText : '',
+    vowelledText = '',
+    icon = DEFAULT_SYMBOL,
+    boardCategory = 'custom',
+  } = records.find(({ value }) => value.id === phraseId)?.value ?? {};
+  return { textAr, textEn, vowelledText, icon, boardCategory };
+}
+
+export function PhraseEditorScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const params = useRouteParams<'PhraseEditor'>();
+  const draftKey = params.phraseId ?? NEW_PHRASE_KEY;
+  // A save that is retried reuses the id, so that it adds one phrase.
+  const [phraseId] = useState(() => params.phraseId ?? randomUUID());
+  const [savedFields] = useState(() => readSavedFields(params));
+  const [restoredDraft, setRestoredDraft] = useState(
+    () => usePhrasesStore.getState().drafts[draftKey],
+  );
+  const isFull = usePhrasesStore(
+    ({ records }) =>
+      records.length >= MAX_PHRASE_COUNT &&
+      !records.some(({ value }) => value.id === phraseId),
+  );
+  const { control, handleSubmit, reset, subscribe, trigger, formState } =
+    useForm({
+      defaultValues: restoredDraft ?? savedFields,
+      resolver: yupResolver(createPhraseSchema(t('phraseEditor.textRequired'))),
+    });
+  useFormDraft(subscribe, savedFields, (draft) =>
+    setPhraseDraft(draftKey, draft),
+  );
+
+  const submission = useAction(
+    handleSubmit(async (fields) => {
+      // A vowelled form that was left as it was would speak the previous wording.
+      const isVowelledTextStale =
+        params.phraseId !== undefined &&
+        fields.textAr !== savedFields.textAr &&
+        fields.vowelledText === savedFields.vowelledText;
+      const vowelledText = isVowelledTextStale ? '' : fields.vowelledText;
+      await savePhrase({ ...fields, vowelledText }, phraseId);
+      setPhraseDraft(draftKey, undefined);
+      useBoardsStore.setState({ category: 'custom' });
+      navigation.goBack();
+    }),
+  );
+
+  function discardDraft(): void {
+    reset(savedFields);
+    setPhraseDraft(draftKey, undefined);
+    setRestoredDraft(undefined);
+  }
+
+  const textNames =
+    getLanguage() === 'ar'
+      ? (['textAr', 'textEn'] as const)
+      : (['textEn', 'textAr'] as const);
+  const { isSubmitted } = formState;
+
+  return (
+    <Screen
+      title={t(
+        params.phraseId ? 'phraseEditor.editTitle' : 'phraseEditor.addTitle',
+      )}
+      footer={
+        <>
+          <ErrorNotice error={submission.error} />
+          <Button
+            label={t('common.save')}
+            disabled={isFull}
+            isLoading={submission.isPending}
+            onPress={() => submission.run()}
+          />
+        </>
+      }
+    >
+      {isFull && (
+        <Notice tone="danger" message={t('errors.phrase_limit_reached')} />
+      )}
+      {restoredDraft && <DraftNotice onDiscard={discardDraft} />}
+      <Controller
+        control={control}
+        name="icon"
+        render={({ field }) => (
+          <SymbolPicker
+            value={parseSymbolName(field.value)}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {textNames.map((name, index) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`phraseEditor.${name}`)}
+          hint={index > 0 ? t('phraseEditor.translationHint') : undefined}
+          maxLength={MAX_TEXT_LENGTH}
+          isLeftToRight={name === 'textEn'}
+          // Either text satisfies both fields' rule.
+          onEndEditing={() => isSubmitted && trigger(textNames)}
+        />
+      ))}
+      <FormTextField
+        control={control}
+        name="vowelledText"
+        label={t('phraseEditor.vowelledText')}
+        hint={t('phraseEditor.vowelledTextHint')}
+        maxLength={2 * MAX_TEXT_LENGTH}
+      />
+      <Column gap="xxs">
+        <Text variant="captionStrong">{t('phraseEditor.board')}</Text>
+        <Controller
+          control={control}
+          name="boardCategory"
+          render={({ field }) => (
+            <BoardChips value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+/** The medical card and its editor's draft, both in the phone's encrypted storage. */
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { Schemas } from '@/src/api/client';
+import type { MedicalDetails } from '@/src/api/emergency';
+
+import { chunkedSecureStorage } from './chunkedSecureStorage';
+import { registerLocalData } from './localData';
+import {
+  type OwnedRecord,
+  createEditedRecord,
+  getEditTimeMs,
+} from './ownedRecords';
+import { createPersistOptions } from './storage';
+
+/** The editor's input as typed: a list is one entry a line. */
+export type MedicalCardDraft = Record<keyof MedicalDetails, string>;
+
+interface MedicalCardState {
+  record: OwnedRecord<Schemas['MedicalCard']> | null;
+}
+
+export const useMedicalCardStore = create<MedicalCardState>()(
+  persist(
+    (): MedicalCardState => ({ record: null }),
+    createPersistOptions('medical-card', chunkedSecureStorage),
+  ),
+);
+
+export const useMedicalCardDraftStore = create<{ draft?: MedicalCardDraft }>()(
+  persist(
+    () => ({}),
+    createPersistOptions('medical-card-draft', chunkedSecureStorage),
+  ),
+);
+
+export function useMedicalDetails(): MedicalDetails | undefined {
+  return useMedicalCardStore((state) => state.record?.value.details);
+}
+
+/** Rejects if the phone cannot store the card. */
+export async function saveMedicalCard(details: MedicalDetails): Promise<void> {
+  await useMedicalCardStore.setState(({ record }) => ({
+    record: createEditedRecord({ details }, record),
+  }));
+}
+
+export function setMedicalCardDraft(draft: MedicalCardDraft | undefined): void {
+  useMedicalCardDraftStore.setState({ draft });
+}
+
+/** Gives the card entered signed out to `ownerId`, in place of the one edited at `replacedTimeMs`. */
+export async function adoptGuestCard(
+  ownerId: string,
+  replacedTimeMs?: number,
+): Promise<void> {
+  const { record } = useMedicalCardStore.getState();
+  if (record?.ownerId === null) {
+    const value = {
+      ...record.value,
+      updatedAtMs: getEditTimeMs(replacedTimeMs),
+    };
+    await useMedicalCardStore.setState({
+      record: { value, ownerId, isSynced: false },
+    });
+  }
+}
+
+export async function discardGuestCard(): Promise<void> {
+  if (useMedicalCardStore.getState().record?.ownerId === null) {
+    setMedicalCardDraft(undefined);
+    await useMedicalCardStore.setState({ record: null });
+  }
+}
+
+registerLocalData({
+  load: () =>
+    Promise.allSettled([
+      useMedicalCardStore.persist.rehydrate(),
+      useMedicalCardDraftStore.persist.rehydrate(),
+    ]),
+  erase: (reason) =>
+    Promise.all([
+      useMedicalCardStore.setState(({ record }) => ({
+        record:
+          reason === 'userChanged' && record?.ownerId === null ? record : null,
+      })),
+      useMedicalCardDraftStore.setState({ draft: undefined }),
+    ]),
+});
