@@ -1,5 +1,6 @@
 import type { PaymentsAdapter } from '@/src/device/payments/types';
 
-export function createFakePayments(): PaymentsAdapter {
-  return {};
+export function createFakePayments() {
+  const presentSheet: PaymentsAdapter['presentSheet'] = async () => 'completed';
+  return { presentSheet: jest.fn(presentSheet) };
 }

@@ -1,3 +1,0 @@
-import type { MapsAdapter } from '@/src/device/maps/types';
-
-export const fakeMaps: MapsAdapter = {};

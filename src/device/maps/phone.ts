@@ -1,3 +1,0 @@
-import type { MapsAdapter } from './types';
-
-export const mapsAdapter: MapsAdapter = {};
