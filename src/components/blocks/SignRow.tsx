@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import briefcase from '@iconify-icons/fluent-emoji-flat/briefcase';
+import compass from '@iconify-icons/fluent-emoji-flat/compass';
+import handshake from '@iconify-icons/fluent-emoji-flat/handshake';
+import house from '@iconify-icons/fluent-emoji-flat/house';
+import inputNumbers from '@iconify-icons/fluent-emoji-flat/input-numbers';
+import mosque from '@iconify-icons/fluent-emoji-flat/mosque';
+import peopleHugging from '@iconify-icons/fluent-emoji-flat/people-hugging';
+import personWalking from '@iconify-icons/fluent-emoji-flat/person-walking';
+import smilingFace from '@iconify-icons/fluent-emoji-flat/smiling-face-with-smiling-eyes';
+import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
+import wavingHand from '@iconify-icons/fluent-emoji-flat/waving-hand';
+import writingHand from '@iconify-icons/fluent-emoji-flat/writing-hand';
+
+import type { Sign, SignCategory } from '@/src/api/signs';
+import { Emoji, type EmojiData } from '@/src/components/atoms/Emoji';
+import { ListRow } from '@/src/components/atoms/ListRow';
+import { getSignTexts } from '@/src/locale/signText';
+
+export const CATEGORY_EMOJIS: Record<SignCategory, EmojiData> = {
+  everyday: wavingHand,
+  numbers: inputNumbers,
+  letters: writingHand,
+  health: stethoscope,
+  verbs: personWalking,
+  family: peopleHugging,
+  characteristics: smilingFace,
+  directions: compass,
+  social: handshake,
+  home: house,
+  religion: mosque,
+  professions: briefcase,
+};
+
+interface SignRowProps {
+  sign: Sign;
+  /** Replaces the text in the other language. */
+  subtitle?: string;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function SignRow({ sign, ...props }: SignRowProps) {
+  return (
+    <ListRow
+      {...getSignTexts(sign)}
+      leading={<Emoji emoji={CATEGORY_EMOJIS[sign.category]} size={32} />}
+      {...props}
+    />
+  );
+}
