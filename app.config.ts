@@ -73,6 +73,10 @@ const config: ExpoConfig = {
     infoPlist: {
       ...usage,
       CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: variant === 'development',
+      },
       ITSAppUsesNonExemptEncryption: false,
     },
   },

@@ -25,6 +25,8 @@ from tests.support.environment import find_free_port, get_test_database_url, get
 from tests.support.factories import UserFactory
 from tests.support.task_queue import TaskQueue
 
+pytest_plugins = ["tests.support.console"]
+
 settings.register_profile("seeded", derandomize=True, deadline=None)
 settings.load_profile("seeded")
 

@@ -12,7 +12,6 @@ from anamel.core.schemas import DEFAULT_COUNTRY_CODE
 class Role(StrEnum):
     USER = "user"
     PROVIDER = "provider"
-    ADMIN = "admin"
 
 
 class Language(StrEnum):

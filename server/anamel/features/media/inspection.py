@@ -89,8 +89,8 @@ def _get_video_stream(container: InputContainer) -> VideoStream:
     if not stream or not codec_context or codec_context.codec.canonical_name not in _VIDEO_CODECS:
         message = f"The file has no video stream in one of {sorted(_VIDEO_CODECS)}"
         raise ApiError("media_not_video", message)
-    if max(stream.cctx.width, stream.cctx.height) > MAX_VIDEO_SIDE:
-        message = f"The video is {stream.cctx.width} x {stream.cctx.height}; the limit is {MAX_VIDEO_SIDE}"
+    if (side := max(stream.cctx.width, stream.cctx.height)) > MAX_VIDEO_SIDE:
+        message = f"The video's longer side is {side} pixels; the limit is {MAX_VIDEO_SIDE}"
         raise ApiError("media_resolution_too_high", message)
     return stream
 
