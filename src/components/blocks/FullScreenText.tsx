@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeepAwake } from 'expo-keep-awake';
-
 import { Button } from '@/src/components/atoms/Button';
 import { Emoji, type EmojiData } from '@/src/components/atoms/Emoji';
+import { KeepAwake } from '@/src/components/atoms/KeepAwake';
 import { Text } from '@/src/components/atoms/Text';
 import { createStyles, spacing } from '@/src/theme';
 
@@ -32,7 +31,6 @@ export function FullScreenText({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Modal
       aria-label={text}
@@ -70,6 +68,7 @@ export function FullScreenText({
             </Text>
           )}
         </ScrollView>
+        <KeepAwake />
         {footer}
         <Button label={t('common.close')} onPress={onClose} />
       </View>

@@ -43,17 +43,23 @@ export interface PhraseEditorParams {
   initialText?: string;
 }
 
-function createPhraseSchema(requiredMessage: string) {
-  const createText = (otherName: string) =>
-    string()
-      .trim()
-      .defined()
-      .test('anyText', requiredMessage, (text, { parent }) =>
-        Boolean(text || parent[otherName].trim()),
-      );
+/** Either text suffices. The error shows beside `firstName`, the form's first field. */
+function createPhraseSchema(
+  firstName: 'textAr' | 'textEn',
+  requiredMessage: string,
+) {
+  const text = string()
+    .trim()
+    .defined()
+    .test(
+      'anyText',
+      requiredMessage,
+      (_text, { path, parent }) =>
+        path !== firstName || `${parent.textAr}${parent.textEn}`.trim() !== '',
+    );
   return object({
-    textAr: createText('textEn'),
-    textEn: createText('textAr'),
+    textAr: text,
+    textEn: text,
     vowelledText: string().trim().defined(),
     icon: string().defined(),
     boardCategory: string().oneOf(BOARD_CATEGORIES).defined(),
@@ -80,6 +86,10 @@ export function PhraseEditorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const params = useRouteParams<'PhraseEditor'>();
+  const textNames =
+    getLanguage() === 'ar'
+      ? (['textAr', 'textEn'] as const)
+      : (['textEn', 'textAr'] as const);
   const draftKey = params.phraseId ?? NEW_PHRASE_KEY;
   // A save that is retried reuses the id, so that it adds one phrase.
   const [phraseId] = useState(() => params.phraseId ?? randomUUID());
@@ -92,11 +102,12 @@ export function PhraseEditorScreen() {
       records.length >= MAX_PHRASE_COUNT &&
       !records.some(({ value }) => value.id === phraseId),
   );
-  const { control, handleSubmit, reset, subscribe, trigger, formState } =
-    useForm({
-      defaultValues: restoredDraft ?? savedFields,
-      resolver: yupResolver(createPhraseSchema(t('phraseEditor.textRequired'))),
-    });
+  const { control, handleSubmit, reset, subscribe } = useForm({
+    defaultValues: restoredDraft ?? savedFields,
+    resolver: yupResolver(
+      createPhraseSchema(textNames[0], t('phraseEditor.textRequired')),
+    ),
+  });
   useFormDraft(subscribe, savedFields, (draft) =>
     setPhraseDraft(draftKey, draft),
   );
@@ -121,12 +132,6 @@ export function PhraseEditorScreen() {
     setPhraseDraft(draftKey, undefined);
     setRestoredDraft(undefined);
   }
-
-  const textNames =
-    getLanguage() === 'ar'
-      ? (['textAr', 'textEn'] as const)
-      : (['textEn', 'textAr'] as const);
-  const { isSubmitted } = formState;
 
   return (
     <Screen
@@ -168,8 +173,6 @@ export function PhraseEditorScreen() {
           hint={index > 0 ? t('phraseEditor.translationHint') : undefined}
           maxLength={MAX_TEXT_LENGTH}
           isLeftToRight={name === 'textEn'}
-          // Either text satisfies both fields' rule.
-          onEndEditing={() => isSubmitted && trigger(textNames)}
         />
       ))}
       <FormTextField

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePreventRemove } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 
+import { KeepAwake } from '@/src/components/atoms/KeepAwake';
 import { PhraseBoard } from '@/src/components/blocks/PhraseBoard';
 import { QuickReplyBar } from '@/src/components/blocks/QuickReplyBar';
 import { Screen } from '@/src/components/blocks/Screen';
@@ -34,7 +34,6 @@ export function ConversationScreen() {
   const { partnerLanguage, getPartnerWording } = useWording();
   const dictation = useDictation(partnerLanguage);
   const [input, setInput] = useState<Input>();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePreventRemove(input !== undefined, () => setInput(undefined));
 
   function openInput(newInput: Input): void {
@@ -71,47 +70,58 @@ export function ConversationScreen() {
     sendTurn({ side: 'deaf', text, spokenText });
   }
 
-  switch (input) {
-    case 'hearingTyping':
-      return <TypingView side="hearing" onSend={() => sendDraft('hearing')} />;
-    case 'deafTyping':
-      return <TypingView side="deaf" onSend={() => sendDraft('deaf')} />;
-    case 'signing':
-      return (
-        <SigningView
-          onEdit={() => openInput('deafTyping')}
-          onSend={() => sendDraft('deaf')}
-        />
-      );
-    case 'board':
-      return (
-        <Screen
-          title={t('boards.title')}
-          isScrollable={false}
-          footer={<QuickReplyBar onSelect={sendPhrase} />}
-        >
-          <PhraseBoard onSelect={sendPhrase} />
-        </Screen>
-      );
-    default:
-      return (
-        <SplitView
-          hearingHalf={
-            <HearingHalf
-              dictation={dictation}
-              onType={() => openInput('hearingTyping')}
-              onSend={() => sendDraft('hearing')}
-            />
-          }
-          deafHalf={
-            <DeafHalf
-              speech={speech}
-              isPartnerDictating={dictation.status === 'listening'}
-              onSpeak={speakTurn}
-              onOpen={openInput}
-            />
-          }
-        />
-      );
+  function renderView() {
+    switch (input) {
+      case 'hearingTyping':
+        return (
+          <TypingView side="hearing" onSend={() => sendDraft('hearing')} />
+        );
+      case 'deafTyping':
+        return <TypingView side="deaf" onSend={() => sendDraft('deaf')} />;
+      case 'signing':
+        return (
+          <SigningView
+            onEdit={() => openInput('deafTyping')}
+            onSend={() => sendDraft('deaf')}
+          />
+        );
+      case 'board':
+        return (
+          <Screen
+            title={t('boards.title')}
+            isScrollable={false}
+            footer={<QuickReplyBar onSelect={sendPhrase} />}
+          >
+            <PhraseBoard onSelect={sendPhrase} />
+          </Screen>
+        );
+      default:
+        return (
+          <SplitView
+            hearingHalf={
+              <HearingHalf
+                dictation={dictation}
+                onType={() => openInput('hearingTyping')}
+                onSend={() => sendDraft('hearing')}
+              />
+            }
+            deafHalf={
+              <DeafHalf
+                speech={speech}
+                isPartnerDictating={dictation.status === 'listening'}
+                onSpeak={speakTurn}
+                onOpen={openInput}
+              />
+            }
+          />
+        );
+    }
   }
+
+  return (
+    <>
+      <KeepAwake />
+      {renderView()}
+    </>
+  );
 }

@@ -9,10 +9,12 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { Badge } from '@/src/components/atoms/Badge';
 import { Column, Row } from '@/src/components/atoms/Stack';
+import { EmergencyInterpreterCard } from '@/src/components/blocks/EmergencyInterpreterCard';
 import { Screen } from '@/src/components/blocks/Screen';
 import { formatPhone } from '@/src/helpers/phone';
 import { usePoliceSmsNumber } from '@/src/hooks/usePoliceSmsNumber';
 import { useMedicalDetails } from '@/src/store/medicalCardStore';
+import { useIsSignedIn } from '@/src/store/sessionStore';
 
 import { BystanderNumbers } from './BystanderNumbers';
 import { EmergencyTile } from './EmergencyTile';
@@ -24,6 +26,7 @@ import { useEmergencyActions } from './useEmergencyActions';
 export function EmergencyScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
   const details = useMedicalDetails();
   const policeNumber = usePoliceSmsNumber();
   const actions = useEmergencyActions();
@@ -92,6 +95,7 @@ export function EmergencyScreen() {
           />
         </Row>
       </Column>
+      {isSignedIn && <EmergencyInterpreterCard />}
       {!!policeNumber && (
         <PoliceSmsCard
           number={policeNumber}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import personDeaf from '@iconify-icons/fluent-emoji-flat/person-deaf';
 import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
 import { useNavigation } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 
@@ -13,6 +12,7 @@ import { Button } from '@/src/components/atoms/Button';
 import { Card } from '@/src/components/atoms/Card';
 import { Emoji } from '@/src/components/atoms/Emoji';
 import { IconButton } from '@/src/components/atoms/IconButton';
+import { KeepAwake } from '@/src/components/atoms/KeepAwake';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
@@ -165,7 +165,6 @@ export function MedicalCardScreen() {
     (state) => state.draft !== undefined,
   );
   const syncError = useSyncErrorStore((errors) => errors.medicalCard);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const openEditor = () => navigation.navigate('MedicalCardEditor');
 
   return (
@@ -181,6 +180,7 @@ export function MedicalCardScreen() {
         )
       }
     >
+      <KeepAwake />
       <DeafBanner />
       {hasDraft && (
         <Notice

@@ -1,0 +1,161 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
+import {
+  saveMedicalCard,
+  useMedicalCardStore,
+} from '@/src/store/medicalCardStore';
+
+import { EmergencyScreen } from './EmergencyScreen';
+import { MedicalCardEditorScreen } from './MedicalCardEditorScreen';
+import { MedicalCardScreen } from './MedicalCardScreen';
+import { convertToDetails, convertToDraft } from './medicalCardForm';
+
+const CONTACT_PHONE = '+971501234567';
+const TEMPLATE = "Emergency! I am deaf and need help. Text me, don't call.";
+
+let api;
+let adapters;
+
+beforeEach(async () => {
+  ({ api, adapters } = await setUpApp({ isSignedIn: false }));
+});
+
+function renderEmergency() {
+  return renderScreens({
+    Emergency: EmergencyScreen,
+    MedicalCard: MedicalCardScreen,
+    MedicalCardEditor: MedicalCardEditorScreen,
+  });
+}
+
+function pressButton(name) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+function typeText(label, text) {
+  return act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+function storeCard(details = {}) {
+  return saveMedicalCard({
+    ...convertToDetails(convertToDraft()),
+    contactPhone: CONTACT_PHONE,
+    ...details,
+  });
+}
+
+test('the actions show while the server never answers', async () => {
+  api.addRoute('get', '/emergency/settings', () => new Promise(() => {}));
+
+  await renderEmergency();
+
+  expect(screen.getByRole('button', { name: 'Share location' })).toBeEnabled();
+  expect(screen.queryByText('Text the police')).toBeNull();
+});
+
+test('the preset SMS requests no location', async () => {
+  await storeCard({ smsTemplate: 'Come home now' });
+  await renderEmergency();
+
+  await pressButton('Ready message');
+
+  expect(adapters.emergency.composedMessages).toEqual([
+    { recipient: CONTACT_PHONE, text: 'Come home now' },
+  ]);
+  expect(adapters.emergency.permissionRequestCount).toBe(0);
+});
+
+test('the location SMS leads with the template, then the coordinates', async () => {
+  await storeCard({ fullName: 'Maryam' });
+  await renderEmergency();
+
+  await pressButton('Share location');
+
+  expect(adapters.emergency.composedMessages[0].text.split('\n')).toEqual([
+    TEMPLATE,
+    'GPS 25.20485,55.27078 (±12m)',
+    'https://maps.google.com/?q=25.20485,55.27078',
+    'Maryam',
+  ]);
+});
+
+test('without SMS service the number and the text are shown', async () => {
+  adapters.emergency.hasTelephony = false;
+  await storeCard();
+  await renderEmergency();
+
+  await pressButton('Ready message');
+
+  expect(screen.getByText(TEMPLATE)).toBeOnTheScreen();
+  expect(screen.getByText(/\+971 50 123 4567/)).toBeOnTheScreen();
+});
+
+test('the contact and a bystander number open the dialer', async () => {
+  await storeCard();
+  await renderEmergency();
+
+  await pressButton('Call my contact');
+  await pressButton(/Ambulance/);
+
+  expect(adapters.emergency.dialedNumbers).toEqual([CONTACT_PHONE, '998']);
+});
+
+test('the card shows a common entry in both languages, and an empty list as not recorded', async () => {
+  await storeCard({
+    bloodType: 'O+',
+    allergies: ['بنسلين'],
+    conditions: ['Gout'],
+  });
+  await renderEmergency();
+
+  await pressButton('My medical card');
+
+  expect(screen.getByText('البنسلين · Penicillin')).toBeOnTheScreen();
+  expect(screen.getByText('غير مسجّل · Not recorded')).toBeOnTheScreen();
+});
+
+test('the editor stores trimmed entries and an E.164 phone, in secure storage only', async () => {
+  await renderEmergency();
+  await pressButton('Add a contact');
+  await typeText("Contact's phone", '٠٥٠١٢٣٤٥٦٧');
+  await typeText('Allergies', ' Shrimp \n\nShrimp\nDust');
+
+  await pressButton('Save');
+
+  expect(useMedicalCardStore.getState().record.value.details).toMatchObject({
+    contactPhone: CONTACT_PHONE,
+    allergies: ['Shrimp', 'Dust'],
+  });
+  expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).not.toContain(
+    'Shrimp',
+  );
+});
+
+test('unsaved input returns when the editor opens again', async () => {
+  await renderEmergency();
+  await pressButton('Add a contact');
+  await typeText('Medications', 'Ventolin');
+  await pressButton('Back');
+
+  await pressButton('Add a contact');
+
+  expect(screen.getByDisplayValue('Ventolin')).toBeOnTheScreen();
+});
+
+test('a failed write shows an error and keeps the input', async () => {
+  await renderEmergency();
+  await pressButton('Add a contact');
+  await typeText('Medications', 'Ventolin');
+  adapters.secureStorage.setItem = () => Promise.reject(new Error('Keychain'));
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Something went wrong. Try again.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Ventolin')).toBeOnTheScreen();
+});
