@@ -72,8 +72,9 @@ export function createStack(
     PREVIEW_ORIGINS: `http://${LOOPBACK}:${ports.preview},http://localhost:${ports.preview}`,
     API_URL: `http://${host}:${ports.api}`,
     PYTHONUNBUFFERED: '1',
-    // Every test signs up from the same address.
+    // The tests pay through the fake gateway, and all sign up from one address.
     ...(isE2e && {
+      STRIPE_SECRET_KEY: '',
       SIGN_IN_RATE_LIMIT: '1000/minute',
       REQUEST_RATE_LIMIT: '10000/minute',
     }),

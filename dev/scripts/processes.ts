@@ -2,7 +2,6 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
-import path from 'node:path';
 
 import { concurrently } from 'concurrently';
 
@@ -98,25 +97,11 @@ export function getServerProcesses(
       name: 'console',
       command: `${gunicorn} --threads 4 --bind ${LOOPBACK}:${ports.console} dev.admin_console:app`,
     },
-  ]
-    .filter(
-      ({ name }) =>
-        !(
-          { stream: 'stream_server', console: 'admin_console' }[name] &&
-          !existsSync(
-            path.join(
-              SERVER_DIRECTORY,
-              'dev',
-              `${{ stream: 'stream_server', console: 'admin_console' }[name]}.py`,
-            ),
-          )
-        ),
-    )
-    .map(({ name, command }) => ({
-      name,
-      command: `exec .venv/bin/${command}`,
-      cwd: SERVER_DIRECTORY,
-    }));
+  ].map(({ name, command }) => ({
+    name,
+    command: `exec .venv/bin/${command}`,
+    cwd: SERVER_DIRECTORY,
+  }));
 }
 
 /** Runs `processes` until one of them exits or the user presses Ctrl-C. */

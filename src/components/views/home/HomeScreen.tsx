@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { useNavigation } from '@react-navigation/native';
+import Siren from 'lucide-react-native/icons/siren';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { CampaignBanner } from '@/src/components/blocks/CampaignBanner';
+import { NotificationBell } from '@/src/components/blocks/NotificationBell';
 import { Screen } from '@/src/components/blocks/Screen';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -12,6 +17,7 @@ import { useProfile } from '@/src/hooks/useProfile';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
 import type { TranslationKey } from '@/src/locale/i18n';
 
+import { ServiceTiles, ShortcutTiles } from './HomeTiles';
 import { TranslateHero } from './TranslateHero';
 
 function getGreetingKey(hour: number): TranslationKey {
@@ -23,6 +29,7 @@ function getGreetingKey(hour: number): TranslationKey {
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const profile = useProfile();
   const isOnline = useIsOnline();
   const hour = new Date(useCurrentTime(60_000)).getHours();
@@ -43,9 +50,20 @@ export function HomeScreen() {
             {profile.data?.name ?? t('common.appName')}
           </Text>
         </Column>
+        <NotificationBell />
+        <Button
+          isCompact
+          variant="emergency"
+          icon={Siren}
+          label={t('home.emergency')}
+          onPress={() => navigation.navigate('Emergency')}
+        />
       </Row>
       {!isOnline && <Notice icon={WifiOff} message={t('home.offline')} />}
       <TranslateHero />
+      <ServiceTiles />
+      <ShortcutTiles />
+      <CampaignBanner onPress={() => navigation.navigate('Contribute')} />
     </Screen>
   );
 }
