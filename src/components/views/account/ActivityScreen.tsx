@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useRoute } from '@react-navigation/native';
 
+import { PaymentList } from '@/src/components/blocks/PaymentList';
 import { Screen } from '@/src/components/blocks/Screen';
+import { SessionList } from '@/src/components/blocks/SessionList';
 
 import { type ActivityTab, ActivityTabs } from './ActivityTabs';
 import { NotificationList } from './NotificationList';
 import { SavedList } from './SavedList';
 
-const LISTS: Partial<Record<ActivityTab, ComponentType>> = {
+const LISTS: Record<ActivityTab, ComponentType> = {
   Notifications: NotificationList,
+  Sessions: SessionList,
+  Payments: PaymentList,
   Saved: SavedList,
 };
 
@@ -22,7 +26,7 @@ export function ActivityScreen() {
   return (
     <Screen title={t('activity.title')} isScrollable={false}>
       <ActivityTabs selectedTab={tab} onSelect={setTab} />
-      {List && <List />}
+      <List />
     </Screen>
   );
 }
