@@ -2,6 +2,7 @@
 
 import uuid
 
+from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.transactions import commit
 from anamel.features.admins.operations import add_access_log_entry, create_admin
@@ -18,6 +19,7 @@ from tests.academy.support import attempt_quiz, buy_course, complete_lesson, sub
 from tests.bookings.support import (
     create_confirmed_booking,
     create_connected_call,
+    get_slot_time,
     request_quote,
     run_operation,
 )
@@ -64,19 +66,21 @@ def _add_account_rows(user, client):
     }
     client.post("/phrases/sync", json={"phrases": [phrase], "deletedIds": [str(uuid.uuid4())]})
     source = create_media(user, MediaKind.INVITE_SOURCE)
-    db.session.add(InviteRender(user_id=user.id, source_id=source.id, start_ms=0, end_ms=1000))
+    render = {"source_id": source.id, "start_ms": 0, "end_ms": 1000}
+    db.session.add(InviteRender(user_id=user.id, updated_at=get_current_time(), **render))
     create_media(user, MediaKind.ID_DOCUMENT)
     add_access_log_entry(create_admin("admin@example.com"), "Viewed a profile", user_id=user.id)
     grant_emergency_minutes(user, 5, "Hospital stay")
     commit()
 
 
-def _add_sessions(customer, client, provider, time_machine, address):
-    call = create_connected_call(client, provider)
+def _add_sessions(customer, client, provider, time_machine, hours_ahead):
+    call = create_connected_call(client, provider, isEmergency=True)
     time_machine.shift(120)
     run_operation(end_call, customer, call)
-    create_confirmed_booking(client, provider, 30, "in_person", address=address)
-    request_quote(client, provider, 15, "remote")
+    request_quote(client, provider, 15, "remote", get_slot_time(96))
+    start_at = get_slot_time(hours_ahead)
+    return create_confirmed_booking(client, provider, 30, "in_person", start_at=start_at)
 
 
 def _add_course(learner, client, teacher, connect_socket, text):
@@ -99,16 +103,17 @@ def _add_report(client, other_user):
 def create_active_user(create_client, connect_socket, time_machine):
     """Return a user who is a customer, an interpreter, a learner, a teacher and a contributor."""
     contact = {"name": MARKER, "city": MARKER, "email": f"{MARKER}@example.com"}
-    profile = {"kinds": ["interpreter", "teacher"]}
+    profile = {"kinds": ["interpreter", "teacher"], "has_emergency_duty": True}
     user, partner = UserFactory(**contact), UserFactory()
     client, partner_client = create_client(user), create_client(partner)
     _add_personal_data(user, client)
     _add_account_rows(user, client)
 
     partner_profile = create_available_interpreter(user=partner, **profile)
-    _add_sessions(user, client, partner_profile, time_machine, MARKER)
+    appointment = _add_sessions(user, client, partner_profile, time_machine, hours_ahead=48)
+    appointment.address = MARKER
     own_profile = create_available_interpreter(user=user, bio=MARKER, **profile)
-    _add_sessions(partner, partner_client, own_profile, time_machine, "Clinic")
+    _add_sessions(partner, partner_client, own_profile, time_machine, hours_ahead=72)
     record_payout(user.id, get_earnings_summary(user).unpaid_amount, "Transfer 1")
 
     course, lesson = _add_course(user, client, partner, connect_socket, MARKER)

@@ -89,7 +89,7 @@ export function AccountScreen() {
         />
         <MenuRow
           icon={Clapperboard}
-          label={t('account.invite')}
+          label={t('invite.title')}
           onPress={() => navigation.navigate('InviteVideo')}
         />
       </Menu>
