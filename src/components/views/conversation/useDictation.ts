@@ -70,17 +70,15 @@ export function useDictation(language: Language): Dictation {
   }
 
   // Android reports the background under the permission prompt, while the status is `starting`.
-  const isHidden = !isScreenActive && status !== 'starting';
-  const shouldAbort = status !== 'idle' && (isAppSpeaking || isHidden);
-  const handleInterruption = useEffectEvent(abortDictation);
+  const canListen = !isAppSpeaking && (isScreenActive || status === 'starting');
+  const interruptSession = useEffectEvent(
+    () => session.current && abortDictation(),
+  );
 
-  useEffect(() => {
-    if (shouldAbort) {
-      handleInterruption();
-    }
-  }, [shouldAbort]);
-
-  useEffect(() => () => session.current?.abort(), []);
+  useEffect(
+    () => (canListen ? () => interruptSession() : undefined),
+    [canListen],
+  );
 
   return {
     status,

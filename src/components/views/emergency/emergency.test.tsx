@@ -85,7 +85,7 @@ test('the location SMS leads with the template, then the coordinates', async () 
 
 test('without SMS service the number and the text are shown', async () => {
   adapters.emergency.hasTelephony = false;
-  await storeCard();
+  await storeCard({ contactName: 'Mum' });
   await renderEmergency();
 
   await pressButton('Ready message');
