@@ -11,6 +11,7 @@ import {
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 
 import { IconButton } from '@/src/components/atoms/IconButton';
@@ -40,7 +41,9 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!isOpen) {
+  // A Modal would stay above a screen that opens over this one, such as an incoming call.
+  const isFocused = useIsFocused();
+  if (!isOpen || !isFocused) {
     return null;
   }
   return (

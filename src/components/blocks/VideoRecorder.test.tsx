@@ -42,7 +42,9 @@ afterEach(() => jest.useRealTimers());
 
 test('recording starts after the countdown and ends in review', async () => {
   await renderScreens({ Recorder });
-  jest.useFakeTimers();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
 
   fireEvent.press(screen.getByRole('button', { name: 'Record' }));
   await act(() => jest.advanceTimersByTimeAsync(3000));
