@@ -1,4 +1,6 @@
 import { BlockedUsersScreen } from '@/src/components/views/blockedUsers/BlockedUsersScreen';
+import { ActiveCallOverlay } from '@/src/components/views/call/ActiveCallOverlay';
+import { CallScreen } from '@/src/components/views/call/CallScreen';
 import { ProviderApplicationScreen } from '@/src/components/views/provider/ProviderApplicationScreen';
 import { ProviderDashboardScreen } from '@/src/components/views/provider/ProviderDashboardScreen';
 import { ProviderHoursScreen } from '@/src/components/views/provider/ProviderHoursScreen';
@@ -23,6 +25,12 @@ declare global {
   }
 }
 
+// A signing hand near the screen's edge must not swipe the call away.
+const CALL_SCREEN = {
+  component: CallScreen,
+  options: { gestureEnabled: false, animation: 'fade' },
+} as const;
+
 export const callsRoutes: FeatureRoutes = {
   screens: {
     ProviderApplication: { component: ProviderApplicationScreen },
@@ -31,6 +39,8 @@ export const callsRoutes: FeatureRoutes = {
     ProviderServices: { component: ProviderServicesScreen },
     ProviderHours: { component: ProviderHoursScreen },
     BlockedUsers: { component: BlockedUsersScreen },
+    Ring: CALL_SCREEN,
+    Call: CALL_SCREEN,
   },
-  overlays: [ProviderPresence],
+  overlays: [ProviderPresence, ActiveCallOverlay],
 };

@@ -55,7 +55,7 @@ def test_signal_reaches_only_the_other_side(caller, interpreter, booking):
         ("call:connection", {"isConnected": True}),
         ("call:text", TEXT),
         ("call:recording-access", {}),
-        ("call:recording-stop", {}),
+        ("call:sync", {}),
         ("call:end", {}),
     ],
 )
@@ -161,3 +161,12 @@ def test_reconnection_within_30_seconds_keeps_the_call(advance_time, run_tasks, 
     run_tasks()
 
     assert booking.status == "in_call"
+
+
+def test_sync_refunds_an_expired_ring_without_the_worker(
+    advance_time, client, user, provider, connect_socket
+):
+    caller = CallSide(connect_socket(user), create_paid_booking(client, provider))
+    advance_time(seconds=45)
+
+    assert caller.emit("call:sync")["data"]["endReason"] == "no_answer"

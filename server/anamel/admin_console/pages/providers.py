@@ -10,6 +10,7 @@ from anamel.admin_console.navigation import NavigationEntry, Section
 from anamel.core.schemas import RequestSchema, TextField
 from anamel.core.transactions import commit
 from anamel.features.media.models import MediaKind
+from anamel.features.media.urls import create_media_url
 from anamel.features.providers import applications
 from anamel.features.providers.models import ProviderStatus
 from anamel.features.providers.profiles import get_provider
@@ -62,7 +63,12 @@ def show_documents(provider_id: uuid.UUID) -> str:
     for document in documents:
         name = "an ID document" if document.kind is MediaKind.ID_DOCUMENT else "a certificate"
         record_access(f"Viewed {name}", document.id, provider_id)
-    return render_template("providers/documents.html", provider=provider, documents=documents)
+    return render_template(
+        "providers/documents.html",
+        provider=provider,
+        documents=documents,
+        create_media_url=create_media_url,
+    )
 
 
 def _finish_decision(provider_id: uuid.UUID, action: str, message: str) -> ResponseReturnValue:

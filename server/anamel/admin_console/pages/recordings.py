@@ -13,6 +13,7 @@ from anamel.core.transactions import commit
 from anamel.features.bookings.models import Booking
 from anamel.features.calls import recordings
 from anamel.features.calls.models import Recording
+from anamel.features.media.urls import create_media_url
 
 blueprint = Blueprint("recordings", __name__, url_prefix="/recordings")
 navigation = [NavigationEntry("Recordings", "recordings.list_recordings", Section.INTERPRETERS)]
@@ -35,7 +36,12 @@ def show_session(booking_id: uuid.UUID) -> str:
     session_recordings = recordings.list_booking_recordings(booking_id)
     for recording in session_recordings:
         record_access("Viewed a recording", recording.id, recording.media.owner_id)
-    return render_template("recordings/detail.html", booking=booking, recordings=session_recordings)
+    return render_template(
+        "recordings/detail.html",
+        booking=booking,
+        recordings=session_recordings,
+        create_media_url=create_media_url,
+    )
 
 
 @blueprint.post("/<uuid:booking_id>/delete")

@@ -5,7 +5,7 @@ from typing import Any
 from anamel.features.accounts.access import handle_user_event
 from anamel.features.accounts.models import User
 from anamel.features.bookings.call_operations import end_call
-from anamel.features.bookings.lifecycle import accept_booking, decline_booking
+from anamel.features.bookings.lifecycle import accept_booking, decline_booking, lock_current_booking
 from anamel.features.bookings.models import Booking
 from anamel.features.bookings.schemas import BookingSchema
 from anamel.features.calls import operations, recordings, relay, schemas
@@ -28,6 +28,12 @@ def handle_decline(user: User, payload: Payload) -> Booking:
 @handle_user_event("call:end", schemas.CallReferenceSchema, BookingSchema)
 def handle_end(user: User, payload: Payload) -> Booking:
     return end_call(user, **payload)
+
+
+@handle_user_event("call:sync", schemas.CallReferenceSchema, BookingSchema)
+def handle_sync(user: User, payload: Payload) -> Booking:
+    """Apply a deadline that has passed, so that a late worker keeps no phone waiting."""
+    return lock_current_booking(user, **payload)
 
 
 @handle_user_event("call:join", schemas.CallJoinInputSchema, schemas.CallJoinSchema)
@@ -53,8 +59,3 @@ def handle_text(user: User, payload: Payload) -> Payload:
 @handle_user_event("call:recording-access", schemas.CallReferenceSchema, StreamAccessSchema)
 def handle_recording_access(user: User, payload: Payload) -> StreamAccess:
     return recordings.create_recording_access(user, **payload)
-
-
-@handle_user_event("call:recording-stop", schemas.CallReferenceSchema)
-def handle_recording_stop(user: User, payload: Payload) -> None:
-    operations.stop_recording(user, **payload)

@@ -14,7 +14,7 @@ from anamel.features.accounts.models import User
 from anamel.features.bookings import call_operations
 from anamel.features.bookings.models import IS_OPEN, Booking, BookingStatus, EndReason
 from anamel.features.bookings.settlement import settle_call
-from anamel.features.bookings.transitions import lock_booking, lock_participant_booking
+from anamel.features.bookings.transitions import lock_booking
 from anamel.features.calls.models import Call
 from anamel.features.calls.relay import list_texts
 from anamel.features.calls.schemas import CallRecordingStateSchema
@@ -33,13 +33,8 @@ def _get_or_create_call(booking: Booking) -> Call:
     return call
 
 
-def _publish_recording_state(call: Call) -> None:
-    for user_id in call.booking.participant_ids:
-        recording_state_event.emit_to_user(user_id, call)
-
-
 def join_call(user: User, booking_id: uuid.UUID, consents_to_recording: bool) -> dict[str, Any]:
-    """Enter or re-enter the call with the choice that `user` made on the pre-call screen."""
+    """Enter or re-enter the call. Re-entering without consent stops a running recording."""
     call = _get_or_create_call(call_operations.join_call(user, booking_id))
     is_user = user.id == call.booking.user_id
     attribute_name = "user_consented_at" if is_user else "provider_consented_at"
@@ -49,18 +44,13 @@ def join_call(user: User, booking_id: uuid.UUID, consents_to_recording: bool) ->
         call.recording_stopped_at = get_current_time()
     elif call.recording_stopped_at is None:
         setattr(call, attribute_name, None)
-    _publish_recording_state(call)
+    for user_id in call.booking.participant_ids:
+        recording_state_event.emit_to_user(user_id, call)
     return {
         "ice_servers": create_ice_servers(user.id),
         "has_recording_consent": call.has_recording_consent,
         "texts": list_texts(booking_id),
     }
-
-
-def stop_recording(user: User, booking_id: uuid.UUID) -> None:
-    call = _get_or_create_call(lock_participant_booking(user, booking_id))
-    call.recording_stopped_at = call.recording_stopped_at or get_current_time()
-    _publish_recording_state(call)
 
 
 def report_connection(user: User, booking_id: uuid.UUID, is_connected: bool) -> None:

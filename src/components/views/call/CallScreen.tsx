@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFocusEffect, useRoute } from '@react-navigation/native';
+
+import { isBookingOpen } from '@/src/api/bookings';
+import { QueryState } from '@/src/components/blocks/QueryState';
+import { Screen } from '@/src/components/blocks/Screen';
+import { useBooking } from '@/src/hooks/useBooking';
+import { useRouteParams } from '@/src/hooks/useRouteParams';
+import { useSessionStore } from '@/src/store/sessionStore';
+
+import { CallSummary } from './CallSummary';
+import { OpenCall } from './OpenCall';
+import { useFocusedCallStore } from './focusedCallStore';
+
+/** Serves the routes Ring and Call, so that the camera stays open from the ring into the call. */
+export function CallScreen() {
+  const { t } = useTranslation();
+  const { bookingId } = useRouteParams<'Call'>();
+  const isRingRoute = useRoute().name === 'Ring';
+  const userId = useSessionStore((state) => state.userId);
+  const query = useBooking(bookingId);
+  const booking = query.data;
+
+  useFocusEffect(
+    useCallback(() => {
+      useFocusedCallStore.setState({ bookingId });
+      return () =>
+        useFocusedCallStore.setState((state) =>
+          state.bookingId === bookingId ? { bookingId: null } : state,
+        );
+    }, [bookingId]),
+  );
+
+  if (!booking) {
+    return (
+      <Screen title={t('call.title')}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const isCaller = booking.user?.id === userId;
+  return isBookingOpen(booking) ? (
+    <OpenCall
+      key={bookingId}
+      booking={booking}
+      isCaller={isCaller}
+      joinsAutomatically={isRingRoute && booking.mode === 'instant'}
+      onBookingChange={query.setData}
+    />
+  ) : (
+    <CallSummary booking={booking} isCaller={isCaller} />
+  );
+}
