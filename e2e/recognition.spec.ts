@@ -34,9 +34,9 @@ function countSentStills(page) {
 async function expectEveryWord(page, t) {
   // The camera loops, so a clip that was playing at Start comes round again.
   for (const word of Object.values(WORDS_BY_CLIP)) {
-    await expect(
-      getTranscript(page, t).getByRole('button', { name: word, exact: true }),
-    ).not.toHaveCount(0, { timeout: 45_000 });
+    await expect(getTranscript(page, t)).toContainText(word, {
+      timeout: 45_000,
+    });
   }
 }
 

@@ -17,6 +17,12 @@ function setSpeech(page, values) {
 function createCapturer(page, t, captureScreen) {
   return async (name, visibleKey) => {
     await expect(page.getByText(t(visibleKey)).first()).toBeVisible();
+    await expect(page.getByText(t('signCapture.opening'))).toBeHidden();
+    await page.waitForFunction(() =>
+      [...document.querySelectorAll('video')].every(
+        ({ currentTime }) => currentTime > 0,
+      ),
+    );
     await captureScreen(`translate-${name}`);
   };
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import Eraser from 'lucide-react-native/icons/eraser';
 
@@ -16,7 +17,7 @@ import { CorrectionSheet } from './CorrectionSheet';
 import { TranscriptWords } from './TranscriptWords';
 import { type Transcript, listChoices } from './useTranscript';
 
-const SUGGESTION_COUNT = 3;
+const MIN_WIDTH_FOR_THREE_SUGGESTIONS = 360;
 
 interface TranscriptCardProps {
   transcript: Transcript;
@@ -33,6 +34,9 @@ export function TranscriptCard({
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState<string>();
   const [isClearing, setIsClearing] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const suggestionCount =
+    width / fontScale < MIN_WIDTH_FOR_THREE_SUGGESTIONS ? 2 : 3;
   const { segments } = transcript;
   const selectedSegment = segments.find(({ id }) => id === selectedId);
   const lastSegment = segments[segments.length - 1];
@@ -73,13 +77,13 @@ export function TranscriptCard({
               {t('translate.didYouMean')}
             </Text>
             {listChoices(lastSegment)
-              .slice(0, SUGGESTION_COUNT)
+              .slice(0, suggestionCount)
               .map((choice) => (
                 <Chip
                   key={choice.text}
                   label={choice.text}
                   onPress={() => transcript.confirmSegment(lastSegment, choice)}
-                  style={{ paddingHorizontal: spacing.sm }}
+                  style={{ minWidth: 64, paddingHorizontal: spacing.sm }}
                 />
               ))}
           </Row>

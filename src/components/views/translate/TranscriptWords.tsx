@@ -36,7 +36,9 @@ export function TranscriptWords({ segments, onSelect }: TranscriptWordsProps) {
       aria-label={t('translate.transcript')}
       aria-live="polite"
       nestedScrollEnabled
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+      onContentSizeChange={() =>
+        scrollRef.current?.scrollToEnd({ animated: false })
+      }
       style={styles.scroller}
       contentContainerStyle={styles.words}
     >

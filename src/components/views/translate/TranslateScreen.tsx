@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
@@ -25,17 +26,27 @@ import { isUncertain } from '@/src/helpers/transcript';
 import { useAction } from '@/src/hooks/useAction';
 import { useSignCapture } from '@/src/hooks/useSignCapture';
 import { useSpeech } from '@/src/hooks/useSpeech';
+import { getLanguage } from '@/src/locale/i18n';
 import { showToast } from '@/src/store/toastStore';
+import {
+  setIsAutoSpeaking,
+  useTranslateSettingsStore,
+} from '@/src/store/translateSettingsStore';
 import { sizes } from '@/src/theme';
 
 import { TranscriptCard } from './TranscriptCard';
 import { useTranscript } from './useTranscript';
 
+// The screen widths, at the normal text size, that fit the header and the actions on one row each.
+const MIN_HEADER_WIDTHS = { ar: 320, en: 380 };
+const MIN_ACTION_ROW_WIDTH = 280;
+
 export function TranslateScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const [mode, setMode] = useState<TranslationMode>('words');
-  const [isAutoSpeaking, setIsAutoSpeaking] = useState(false);
+  const { isAutoSpeaking } = useTranslateSettingsStore();
   const transcript = useTranscript();
   const speech = useSpeech();
   const capture = useSignCapture({
@@ -59,21 +70,26 @@ export function TranslateScreen() {
   });
   const hasText = transcript.segments.length > 0;
   const isSpeaking = speech.status === 'speaking';
+  const isModeInHeader = width / fontScale >= MIN_HEADER_WIDTHS[getLanguage()];
+  const isTextLarge = width / fontScale < MIN_ACTION_ROW_WIDTH;
+  const modeControl = (
+    <SegmentedControl
+      label={t('translate.mode')}
+      value={mode}
+      onChange={setMode}
+      options={[
+        { value: 'words', label: t('translate.words') },
+        { value: 'letters', label: t('translate.letters') },
+      ]}
+    />
+  );
 
   return (
     <Screen
       title={t('translate.title')}
       headerActions={
         <>
-          <SegmentedControl
-            label={t('translate.mode')}
-            value={mode}
-            onChange={setMode}
-            options={[
-              { value: 'words', label: t('translate.words') },
-              { value: 'letters', label: t('translate.letters') },
-            ]}
-          />
+          {isModeInHeader && modeControl}
           <IconButton
             icon={BookOpen}
             label={t('translate.dictionary')}
@@ -84,7 +100,7 @@ export function TranslateScreen() {
       footer={
         <>
           <ErrorNotice error={saving.error} />
-          <Row gap="xs">
+          <Row gap="xs" wrap={isTextLarge}>
             <Button
               label={t(
                 capture.isRunning ? 'translate.stop' : 'translate.start',
@@ -93,7 +109,7 @@ export function TranslateScreen() {
               disabled={!capture.isRunning && !capture.canStart}
               onPress={capture.isRunning ? capture.stop : capture.start}
               grow
-              style={{ flex: 1.3 }}
+              style={isTextLarge ? { minWidth: '100%' } : { flex: 1.3 }}
             />
             <Button
               label={t(
@@ -121,6 +137,7 @@ export function TranslateScreen() {
         </>
       }
     >
+      {!isModeInHeader && modeControl}
       <SignCapture
         capture={capture}
         footer={hasText && <SpeechFeedback speech={speech} />}
