@@ -1,6 +1,6 @@
 /** The phrases that ship in the app. Users learn tile positions, so new phrases go at the end of a board. */
 import type { Schemas } from '@/src/api/client';
-import { matchesSearch } from '@/src/helpers/text';
+import { normalizeSearchText } from '@/src/helpers/text';
 
 import type { Language } from '../i18n';
 import { clinicPhrases } from './clinic';
@@ -79,11 +79,23 @@ export function convertCustomPhrase({
   };
 }
 
-/** Searches both languages and both grammatical forms. */
+/** Searches both languages and both grammatical forms. Whole-word matches come first. */
 export function searchPhrases(phrases: Phrase[], searchText: string): Phrase[] {
-  return phrases.filter(({ ar, arFeminine = ar, en }) =>
-    [ar, arFeminine, en].some(({ label, text }) =>
-      matchesSearch(`${label} ${text}`, searchText),
-    ),
-  );
+  const query = normalizeSearchText(searchText);
+  const wordMatches: Phrase[] = [];
+  const partialMatches: Phrase[] = [];
+  for (const phrase of phrases) {
+    const { ar, arFeminine = ar, en } = phrase;
+    const searchedText = normalizeSearchText(
+      [ar, arFeminine, en]
+        .map(({ label, text }) => `${label} ${text}`)
+        .join(' '),
+    );
+    if (` ${searchedText} `.includes(` ${query} `)) {
+      wordMatches.push(phrase);
+    } else if (searchedText.includes(query)) {
+      partialMatches.push(phrase);
+    }
+  }
+  return [...wordMatches, ...partialMatches];
 }

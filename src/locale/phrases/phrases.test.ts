@@ -47,6 +47,10 @@ test.each(['اصم', 'صَمَّاء', ' DEAF '])(
   },
 );
 
+test('a whole word ranks above a longer word that contains it', () => {
+  expect(searchPhrases(BUNDLED_PHRASES, 'الم')[0].id).toBe('severePain');
+});
+
 test('an own phrase in one language is shown in both', () => {
   const phrase = convertCustomPhrase({ textAr: '', textEn: 'Tea' });
 

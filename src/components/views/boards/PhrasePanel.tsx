@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import pointingDown from '@iconify-icons/fluent-emoji-flat/backhand-index-pointing-down';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -21,9 +22,10 @@ import { queuePhraseSave } from '@/src/store/phrasesStore';
 import { usePreferencesStore } from '@/src/store/preferencesStore';
 import { useIsSignedIn } from '@/src/store/sessionStore';
 import { showToast } from '@/src/store/toastStore';
-import { createStyles, radii, spacing } from '@/src/theme';
+import { createStyles, radii, sizes, spacing } from '@/src/theme';
 
-const MAX_TITLE_LENGTH = 18;
+const MAX_TITLE_LENGTH = 13;
+const MAX_FONT_SCALE = 1.5;
 const TEXT_HEIGHT = 60;
 
 interface PhrasePanelProps {
@@ -43,10 +45,16 @@ export function PhrasePanel({ phrase, speech, onSpeak }: PhrasePanelProps) {
     (state) => state.grammaticalGender === 'feminine',
   );
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const textHeight =
+    TEXT_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const panelStyle = [
+    styles.panel,
+    { minHeight: textHeight + sizes.touchTarget + spacing.xxs + spacing.sm },
+  ];
 
   if (!phrase) {
     return (
-      <Row gap="md" justify="center" style={styles.panel}>
+      <Row gap="md" justify="center" style={panelStyle}>
         <Emoji emoji={pointingDown} size={44} />
         <Text variant="subheading" maxFontSizeMultiplier={1.4}>
           {t('boards.hint')}
@@ -56,6 +64,7 @@ export function PhrasePanel({ phrase, speech, onSpeak }: PhrasePanelProps) {
   }
 
   const { text } = getPartnerWording(phrase);
+  const isShort = text.length <= MAX_TITLE_LENGTH;
   const otherLanguage = partnerLanguage === 'ar' ? 'en' : 'ar';
 
   function savePhrase(savedPhrase: Phrase): void {
@@ -64,21 +73,19 @@ export function PhrasePanel({ phrase, speech, onSpeak }: PhrasePanelProps) {
   }
 
   return (
-    <Column style={styles.panel}>
-      <Column justify="center" style={{ height: TEXT_HEIGHT }}>
+    <Column style={panelStyle}>
+      <Row gap="xs" style={{ height: textHeight }}>
         <Text
           testID="shown-phrase"
-          variant={text.length > MAX_TITLE_LENGTH ? 'subheading' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1}
+          variant={isShort ? 'title' : 'subheading'}
+          numberOfLines={isShort ? 1 : 2}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ flex: 1 }}
         >
           {text}
         </Text>
-      </Column>
-      <Row gap="xs">
-        <Column grow>
-          <SpeechFeedback speech={speech} />
-        </Column>
         <IconButton
           icon={Volume2}
           label={t('boards.speakAgain')}
@@ -86,6 +93,11 @@ export function PhrasePanel({ phrase, speech, onSpeak }: PhrasePanelProps) {
           onPress={() => onSpeak(phrase)}
           style={{ borderRadius: radii.card }}
         />
+      </Row>
+      <Row gap="xs">
+        <Column grow>
+          <SpeechFeedback speech={speech} />
+        </Column>
         {isSignedIn && (
           <IconButton
             icon={Bookmark}
@@ -115,7 +127,6 @@ export function PhrasePanel({ phrase, speech, onSpeak }: PhrasePanelProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   panel: {
-    minHeight: 124,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xxs,
     paddingBottom: spacing.sm,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import openHands from '@iconify-icons/fluent-emoji-flat/open-hands';
-import personDeaf from '@iconify-icons/fluent-emoji-flat/person-deaf';
+import wavingHand from '@iconify-icons/fluent-emoji-flat/waving-hand';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 
 import { Emoji } from '@/src/components/atoms/Emoji';
@@ -35,7 +35,7 @@ function Introduction({ side }: { side: Side }) {
   const gender = usePreferencesStore((state) => state.grammaticalGender);
   return (
     <Column gap="xs" align="center" justify="center" style={{ flexGrow: 1 }}>
-      <Emoji emoji={side === 'deaf' ? openHands : personDeaf} size={64} />
+      <Emoji emoji={side === 'deaf' ? openHands : wavingHand} size={64} />
       <Text variant="subheading" align="center">
         {side === 'deaf'
           ? t('conversation.deafHint')

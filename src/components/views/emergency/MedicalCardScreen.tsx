@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import personDeaf from '@iconify-icons/fluent-emoji-flat/person-deaf';
 import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
+import writingHand from '@iconify-icons/fluent-emoji-flat/writing-hand';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -38,9 +38,26 @@ function translateToBoth(key: TranslationKey): string {
   return `${i18n.t(key, { lng: 'ar' })}  ·  ${i18n.t(key, { lng: 'en' })}`;
 }
 
-function formatEntry(entry: string): string {
-  const term = findMedicalTerm(entry);
-  return term ? `${term.ar}  ·  ${term.en}` : entry;
+/** The two languages wrap as wholes, since a mixed line would wrap out of order. */
+function FieldValue({ value }: { value: string }) {
+  const term = findMedicalTerm(value);
+  return (
+    <Row wrap style={{ columnGap: spacing.sm }}>
+      <Text variant="heading" maxFontSizeMultiplier={1.5} selectable>
+        {term?.ar ?? value}
+      </Text>
+      {term && (
+        <Text
+          variant="subheading"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.5}
+          selectable
+        >
+          {term.en}
+        </Text>
+      )}
+    </Row>
+  );
 }
 
 interface FieldCardProps {
@@ -54,19 +71,12 @@ function FieldCard({ labelKey, values, tint, action }: FieldCardProps) {
   return (
     <Card tint={tint} padding="sm" style={{ paddingHorizontal: spacing.md }}>
       <Row gap="xs">
-        <Column grow align="flex-start">
+        <Column grow>
           <Text variant="captionStrong" color={tint ? 'danger' : 'brand'}>
             {translateToBoth(labelKey)}
           </Text>
           {values.map((value, index) => (
-            <Text
-              key={index}
-              variant="heading"
-              maxFontSizeMultiplier={1.5}
-              selectable
-            >
-              {value}
-            </Text>
+            <FieldValue key={index} value={value} />
           ))}
           {/* An empty list is unknown, which a paramedic must not read as "none". */}
           {values.length === 0 && (
@@ -87,7 +97,7 @@ function DeafBanner() {
   return (
     <Card tint="emergency" style={{ borderRadius: radii.hero }}>
       <Row gap="sm">
-        <Emoji emoji={personDeaf} size={64} />
+        <Emoji emoji={writingHand} size={48} />
         <Column grow align="flex-start">
           {['ar', 'en'].map((lng) => (
             <Text
@@ -124,7 +134,7 @@ function DetailCards({ details }: { details: MedicalDetails }) {
         <FieldCard
           key={name}
           labelKey={`medicalCard.${name}`}
-          values={details[name].map(formatEntry)}
+          values={details[name]}
           tint={name === 'allergies' ? 'dangerTint' : undefined}
         />
       ))}

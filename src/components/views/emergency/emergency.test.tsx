@@ -114,7 +114,8 @@ test('the card shows a common entry in both languages, and an empty list as not 
 
   await pressButton('My medical card');
 
-  expect(screen.getByText('البنسلين · Penicillin')).toBeOnTheScreen();
+  expect(screen.getByText('البنسلين')).toBeOnTheScreen();
+  expect(screen.getByText('Penicillin')).toBeOnTheScreen();
   expect(screen.getByText('غير مسجّل · Not recorded')).toBeOnTheScreen();
 });
 
