@@ -14,8 +14,6 @@ from tests.bookings.support import create_confirmed_booking
 from tests.calls.support import CallSide
 from tests.media.factories import build_video
 
-pytest_plugins = ["tests.support.console"]
-
 
 def is_recording_allowed(side):
     return "data" in side.emit("call:recording-access")

@@ -5,8 +5,6 @@ from anamel.features.moderation import erasure
 from anamel.features.moderation.operations import is_blocked, list_reports
 from tests.support.factories import UserFactory
 
-pytest_plugins = ["tests.support.console"]
-
 
 def test_blocking_twice_lists_the_user_once(client):
     other_user = UserFactory(name="Omar")

@@ -12,8 +12,6 @@ from tests.media.factories import upload_media
 from tests.providers.factories import create_available_interpreter
 from tests.support.factories import UserFactory
 
-pytest_plugins = ["tests.support.console"]
-
 
 def build_application(client, **fields):
     return {

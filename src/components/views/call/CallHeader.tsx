@@ -7,11 +7,10 @@ import { Pressable } from '@/src/components/atoms/Pressable';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { ConfirmSheet } from '@/src/components/blocks/ConfirmSheet';
+import { SelfView } from '@/src/components/blocks/SelfView';
 import { formatDuration } from '@/src/helpers/duration';
+import type { CallMedia } from '@/src/hooks/useCallMedia';
 import { createStyles, radii, sizes, spacing } from '@/src/theme';
-
-import { SelfView } from './SelfView';
-import type { CallMedia } from './useCallMedia';
 
 const SELF_VIEW_SIZE = { width: 84, height: 112 };
 const COMPACT_SELF_VIEW_SIZE = { width: 48, height: 64 };

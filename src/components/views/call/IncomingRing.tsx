@@ -18,12 +18,12 @@ import type { Booking } from '@/src/api/bookings';
 import { Badge } from '@/src/components/atoms/Badge';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ControlButton } from '@/src/components/blocks/ControlButton';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { formatDuration } from '@/src/helpers/duration';
 import type { Action } from '@/src/hooks/useAction';
 import { spacing, useTheme } from '@/src/theme';
 
-import { ControlButton } from './ControlButton';
 import { type ConsentProps, RecordingConsent } from './RecordingConsent';
 import { RingCountdown } from './RingCountdown';
 

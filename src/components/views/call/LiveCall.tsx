@@ -19,18 +19,18 @@ import { useStore } from 'zustand';
 import type { Booking } from '@/src/api/bookings';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Column, Row } from '@/src/components/atoms/Stack';
+import { ControlButton } from '@/src/components/blocks/ControlButton';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { ExtensionOffer } from '@/src/components/blocks/ExtensionOffer';
 import type { LocalMedia } from '@/src/device/webrtc/types';
+import type { CallMedia } from '@/src/hooks/useCallMedia';
 import { createStyles, sizes, spacing } from '@/src/theme';
 
 import { CallHeader } from './CallHeader';
 import { CallSession } from './CallSession';
 import { CallTexts } from './CallTexts';
-import { ControlButton } from './ControlButton';
 import type { ConsentProps } from './RecordingConsent';
 import { RemoteView } from './RemoteView';
-import type { CallMedia } from './useCallMedia';
 
 const EXTENSION_OFFER_MS = 60_000;
 const MAX_NOTICES_HEIGHT_FRACTION = 0.34;

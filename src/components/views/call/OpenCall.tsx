@@ -14,6 +14,7 @@ import { Column } from '@/src/components/atoms/Stack';
 import { ConfirmSheet } from '@/src/components/blocks/ConfirmSheet';
 import { useAction } from '@/src/hooks/useAction';
 import { useServerTime } from '@/src/hooks/useBooking';
+import { useCallMedia } from '@/src/hooks/useCallMedia';
 import { showToast } from '@/src/store/toastStore';
 
 import { IncomingRing } from './IncomingRing';
@@ -23,7 +24,6 @@ import { PreCallCheck } from './PreCallCheck';
 import { RemoteView } from './RemoteView';
 import { RING_SECONDS } from './RingCountdown';
 import { getEndConsequence, getOtherParty, isRinging } from './callRules';
-import { useCallMedia } from './useCallMedia';
 
 const SYNC_INTERVAL_MS = 2000;
 // A phone that cannot reach the server closes the connection this long after the paid time.

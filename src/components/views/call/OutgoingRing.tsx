@@ -7,14 +7,14 @@ import { Button } from '@/src/components/atoms/Button';
 import { Card } from '@/src/components/atoms/Card';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { MediaNotice } from '@/src/components/blocks/MediaNotice';
 import { Screen } from '@/src/components/blocks/Screen';
+import { SelfView } from '@/src/components/blocks/SelfView';
 import { formatDuration } from '@/src/helpers/duration';
+import type { CallMedia } from '@/src/hooks/useCallMedia';
 
-import { MediaNotice } from './MediaNotice';
 import { type ConsentProps, RecordingConsent } from './RecordingConsent';
 import { RingCountdown } from './RingCountdown';
-import { SelfView } from './SelfView';
-import type { CallMedia } from './useCallMedia';
 
 interface OutgoingRingProps extends ConsentProps {
   booking: Booking;

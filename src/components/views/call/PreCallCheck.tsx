@@ -13,16 +13,16 @@ import { IconButton } from '@/src/components/atoms/IconButton';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { MediaNotice } from '@/src/components/blocks/MediaNotice';
 import { Screen } from '@/src/components/blocks/Screen';
+import { SelfView } from '@/src/components/blocks/SelfView';
 import { canJoinBooking } from '@/src/helpers/bookingRules';
+import type { CallMedia } from '@/src/hooks/useCallMedia';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { formatDateTime } from '@/src/locale/format';
 import { radii } from '@/src/theme';
 
-import { MediaNotice } from './MediaNotice';
 import { type ConsentProps, RecordingConsent } from './RecordingConsent';
-import { SelfView } from './SelfView';
-import type { CallMedia } from './useCallMedia';
 
 interface PreCallCheckProps extends ConsentProps {
   booking: Booking;

@@ -7,8 +7,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Row } from '@/src/components/atoms/Stack';
-
-import type { CallMedia } from './useCallMedia';
+import type { CallMedia } from '@/src/hooks/useCallMedia';
 
 /** Explains a camera or microphone that did not open, and offers the ways to repair it. */
 export function MediaNotice({ media }: { media: CallMedia }) {

@@ -7,9 +7,8 @@ import { Icon } from '@/src/components/atoms/Icon';
 import { Spinner } from '@/src/components/atoms/Spinner';
 import { Column } from '@/src/components/atoms/Stack';
 import { getDeviceAdapters } from '@/src/device/adapters';
+import type { CallMedia } from '@/src/hooks/useCallMedia';
 import { radii, useTheme } from '@/src/theme';
-
-import type { CallMedia } from './useCallMedia';
 
 interface SelfViewProps {
   media: CallMedia;

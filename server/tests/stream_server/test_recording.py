@@ -1,0 +1,72 @@
+import av
+import pytest
+from aiortc import (
+    AudioStreamTrack,
+    RTCConfiguration,
+    RTCPeerConnection,
+    RTCSessionDescription,
+    VideoStreamTrack,
+)
+
+from anamel.core.transactions import commit
+from anamel.features.calls import operations
+from anamel.features.calls.recordings import create_recording_access, list_booking_recordings
+from anamel.features.media.storage import get_media_path, get_temporary_root
+from tests.bookings.support import create_connected_call
+from tests.providers.factories import create_available_interpreter
+from tests.stream_server.support import wait_until
+
+
+@pytest.fixture
+def booking(client):
+    booking = create_connected_call(client, create_available_interpreter())
+    for participant in (booking.user, booking.provider):
+        set_consent(participant, booking, True)
+    return booking
+
+
+def set_consent(user, booking, consents):
+    operations.join_call(user, booking.id, consents)
+    commit()
+
+
+async def send_media(stream):
+    connection = RTCPeerConnection(RTCConfiguration(iceServers=[]))
+    connection.addTrack(AudioStreamTrack())
+    connection.addTrack(VideoStreamTrack())
+    await connection.setLocalDescription(await connection.createOffer())
+    answer = await stream.call("stream:offer", {"sdp": connection.localDescription.sdp})
+    await connection.setRemoteDescription(RTCSessionDescription(answer["data"]["sdp"], "answer"))
+    return connection
+
+
+async def test_withdrawn_consent_ends_the_stream_and_keeps_the_earlier_part(
+    connect_stream, booking, user
+):
+    stream = await connect_stream(create_recording_access(user, booking.id).token, "/recording")
+    connection = await send_media(stream)
+    await wait_until(lambda: any(get_temporary_root().glob("*/recording.mp4")))
+
+    set_consent(booking.provider, booking, False)
+
+    assert (await stream.receive("stream:end"))["code"] == "recording_not_allowed"
+    await connection.close()
+    await wait_until(lambda: list_booking_recordings(booking.id))
+    (recording,) = list_booking_recordings(booking.id)
+    with av.open(get_media_path(recording.media_id)) as container:
+        assert next(container.decode(video=0)).width == 640
+
+
+async def test_token_is_refused_once_consent_is_withdrawn(connect_stream, booking, user):
+    token = create_recording_access(user, booking.id).token
+    set_consent(booking.provider, booking, False)
+
+    stream = await connect_stream(token, "/recording")
+
+    assert stream.refusal["code"] == "recording_not_allowed"
+
+
+async def test_translation_token_is_refused(connect_stream, request_token, user):
+    stream = await connect_stream(request_token(user), "/recording")
+
+    assert stream.refusal["code"] == "invalid_stream_token"

@@ -1,0 +1,257 @@
+import { Text, Vibration } from 'react-native';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  navigationRef,
+  renderScreens,
+  setUpApp,
+} from '@/dev/testing/renderApp';
+import { MediaAccessError } from '@/src/device/webrtc/types';
+
+import { ActiveCallOverlay } from './ActiveCallOverlay';
+import { CallScreen } from './CallScreen';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => {} }));
+
+const BOOKING_ID = 'booking-1';
+const OTHER_PARTY = { id: 'other-user', name: 'Noura' };
+const REFUSAL = { error: { code: 'service_unavailable', message: 'Down' } };
+
+let api;
+let adapters;
+let booking;
+
+const getTime = (offsetSeconds = 0) =>
+  new Date(Date.now() + offsetSeconds * 1000).toISOString();
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const listSentPayloads = (name) =>
+  api.sockets[0].sentEvents
+    .filter((event) => event.name === name)
+    .map(({ payload }) => payload);
+const receiveEvent = (name, payload) =>
+  act(async () => api.sockets[0].receiveEvent(name, payload));
+
+function changeBooking(changes) {
+  booking = { ...booking, ...changes, serverTime: getTime() };
+  return booking;
+}
+
+function HomeScreen() {
+  return (
+    <>
+      <Text>Home</Text>
+      <ActiveCallOverlay />
+    </>
+  );
+}
+
+async function openRoute(name) {
+  await renderScreens({ Home: HomeScreen, Ring: CallScreen, Call: CallScreen });
+  if (name) {
+    await act(async () =>
+      navigationRef.navigate(name, { bookingId: BOOKING_ID }),
+    );
+  }
+}
+
+async function connectCall({ hasRecordingConsent = false } = {}) {
+  api.addEvent('call:join', ({ consentsToRecording }) => ({
+    data: {
+      iceServers: [],
+      texts: [],
+      hasRecordingConsent: hasRecordingConsent && consentsToRecording,
+    },
+  }));
+  await openRoute('Ring');
+  fireEvent.press(await screen.findByRole('switch'));
+  await receiveEvent('booking:update', changeBooking({ status: 'confirmed' }));
+  await waitFor(() => expect(listSentPayloads('call:signal')).not.toEqual([]));
+  await receiveEvent('call:signal', {
+    bookingId: BOOKING_ID,
+    signal: { type: 'ready', sessionId: 'remote-session' },
+  });
+  const [connection] = adapters.webrtc.connections;
+  await act(async () => connection.options.onStateChange('connected'));
+  await receiveEvent(
+    'booking:update',
+    changeBooking({
+      status: 'in_call',
+      connectedAt: getTime(),
+      callEndsAt: getTime(900),
+      deadlineAt: getTime(900),
+    }),
+  );
+  return connection;
+}
+
+beforeEach(async () => {
+  ({ api, adapters } = await setUpApp());
+  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  jest.spyOn(Vibration, 'cancel').mockImplementation(() => {});
+  booking = {
+    id: BOOKING_ID,
+    mode: 'instant',
+    status: 'paid',
+    isEmergency: false,
+    user: api.user,
+    provider: OTHER_PARTY,
+    durationMin: 15,
+    paidAmount: 1500,
+    refundedAmount: 0,
+    price: { emergencyMinutes: 0 },
+    rating: null,
+    opensAt: getTime(-300),
+    deadlineAt: getTime(45),
+    connectedAt: null,
+    callEndsAt: null,
+    serverTime: getTime(),
+  };
+  api.addRoute('get', '/bookings/{booking_id}', () => booking);
+  api.addRoute('get', '/bookings/active', () => ({ booking: null }));
+});
+
+describe('for the interpreter', () => {
+  beforeEach(async () => {
+    changeBooking({ user: OTHER_PARTY, provider: api.user });
+    await openRoute();
+    await receiveEvent('call:ring', booking);
+  });
+
+  test('a ring opens over the current screen and vibrates, with the camera closed', async () => {
+    await screen.findByRole('button', { name: 'Answer' });
+
+    expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+    expect(adapters.localNotifications.showNotification).toHaveBeenCalledWith(
+      expect.objectContaining({ channel: 'rings', body: 'Noura' }),
+    );
+    expect(adapters.webrtc.openedMedia).toEqual([]);
+  });
+
+  test('an expired ring stops the vibration and the notification', async () => {
+    await receiveEvent(
+      'booking:update',
+      changeBooking({ status: 'refunded', endReason: 'no_answer' }),
+    );
+
+    await screen.findByText('Missed call');
+    expect(Vibration.cancel).toHaveBeenCalled();
+    expect(adapters.localNotifications.cancelNotification).toHaveBeenCalled();
+  });
+
+  test('an answer joins without consent by default', async () => {
+    api.addEvent('call:answer', () => ({
+      data: changeBooking({ status: 'confirmed' }),
+    }));
+
+    await press('Answer');
+
+    await waitFor(() =>
+      expect(listSentPayloads('call:join')[0]).toEqual({
+        bookingId: BOOKING_ID,
+        consentsToRecording: false,
+      }),
+    );
+  });
+});
+
+test('an emergency call offers no recording', async () => {
+  changeBooking({ isEmergency: true });
+
+  await openRoute('Ring');
+
+  await screen.findByText('Emergency calls are never recorded.');
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('a denied camera explains itself and does not join', async () => {
+  adapters.webrtc.openLocalMedia.mockRejectedValue(
+    new MediaAccessError('denied', 'Denied'),
+  );
+  changeBooking({ status: 'confirmed' });
+
+  await openRoute('Ring');
+
+  await screen.findByRole('button', { name: 'Open settings' });
+  expect(listSentPayloads('call:join')).toEqual([]);
+});
+
+test('mute and flip reach the local media', async () => {
+  await connectCall();
+  const [media] = adapters.webrtc.openedMedia;
+
+  await press('Mute');
+  await press('Flip');
+
+  await screen.findByRole('button', { name: 'Unmute' });
+  expect(media.setMicrophoneEnabled).toHaveBeenLastCalledWith(false);
+  expect(media.setFacing).toHaveBeenCalledWith('back');
+});
+
+test('a recording failure leaves the call connected', async () => {
+  api.addEvent('call:recording-access', () => REFUSAL);
+
+  const connection = await connectCall({ hasRecordingConsent: true });
+
+  expect(listSentPayloads('call:recording-access')).toHaveLength(1);
+  expect(connection.close).not.toHaveBeenCalled();
+  expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
+});
+
+test('stopping the recording withdraws consent and removes the indicator', async () => {
+  await connectCall({ hasRecordingConsent: true });
+
+  await press(/^Recording/);
+  await press('Stop recording');
+
+  await waitFor(() => expect(screen.queryByText(/^Recording/)).toBeNull());
+  expect(listSentPayloads('call:join').at(-1).consentsToRecording).toBe(false);
+});
+
+test('text that was not sent stays in the field', async () => {
+  api.addEvent('call:text', () => REFUSAL);
+  await connectCall();
+  await press('Type');
+
+  fireEvent.changeText(screen.getByLabelText('Type a message'), 'Insulin');
+  await press('Send');
+
+  await screen.findByText(/The service is down/);
+  expect(screen.getByDisplayValue('Insulin')).toBeOnTheScreen();
+});
+
+test("the other side's end closes the connection and the camera", async () => {
+  const connection = await connectCall();
+
+  await receiveEvent(
+    'booking:update',
+    changeBooking({ status: 'completed', refundedAmount: 1000 }),
+  );
+
+  await screen.findByText('We refunded AED 10.00');
+  expect(connection.close).toHaveBeenCalled();
+  expect(adapters.webrtc.openedMedia[0].release).toHaveBeenCalled();
+});
+
+test('hanging up closes the camera even when the server is unreachable', async () => {
+  api.addEvent('call:end', () => REFUSAL);
+  await connectCall();
+
+  await press('End');
+  await press('End the call');
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute().name).toBe('Home'),
+  );
+  expect(adapters.webrtc.openedMedia[0].release).toHaveBeenCalled();
+});
+
+test('going back during a call asks first', async () => {
+  const connection = await connectCall();
+
+  await act(async () => navigationRef.goBack());
+
+  await screen.findByText('End the call?');
+  expect(connection.close).not.toHaveBeenCalled();
+});
