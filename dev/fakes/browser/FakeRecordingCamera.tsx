@@ -54,6 +54,7 @@ export function FakeRecordingCamera({
       onPlaying={onReady}
       style={{
         position: 'absolute',
+        inset: 0,
         width: '100%',
         height: '100%',
         objectFit: 'cover',

@@ -97,4 +97,4 @@ def read_first_frame(content):
 
 
 def is_close_color(pixel, expected):
-    return all(abs(a - b) <= 30 for a, b in zip(pixel, expected, strict=True))
+    return all(abs(a - b) <= 12 for a, b in zip(pixel, expected, strict=True))

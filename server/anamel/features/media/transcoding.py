@@ -11,6 +11,7 @@ import av
 from av.audio.stream import AudioStream
 from av.container import OutputContainer
 from av.filter import Graph
+from av.video.reformatter import Colorspace
 from av.video.stream import VideoStream
 from PIL import Image
 
@@ -109,6 +110,7 @@ class _VideoWriter:
         self._stream = output.add_stream("libx264", FRAME_RATE, encoder_options)
         self._stream.cctx.width, self._stream.cctx.height = options.get_output_size()
         self._stream.cctx.pix_fmt = "yuv420p"
+        self._stream.cctx.colorspace = Colorspace.ITU709
         self._stream.cctx.thread_type = "AUTO"
 
     def write_frame(self, frame: av.VideoFrame, seconds: float) -> None:
@@ -155,7 +157,7 @@ def _build_filter_graph(frame: av.VideoFrame, options: TranscodeOptions) -> Grap
     size = (options.height, options.width) if rotation % 180 else (options.width, options.height)
     # Scaling precedes the rotation, which then moves fewer pixels.
     filters = [
-        ("scale", f"{size[0]}:{size[1]}:flags=bilinear:out_range=tv"),
+        ("scale", f"{size[0]}:{size[1]}:flags=bilinear:out_range=tv:out_color_matrix=bt709"),
         ("format", "yuv420p"),
         *_ROTATION_FILTERS.get(rotation, []),
         ("setsar", "1"),
