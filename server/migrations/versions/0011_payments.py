@@ -220,9 +220,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
     op.create_index(
-        op.f("ix_refunds_status_next_attempt_at"),
+        op.f("ix_refunds_status_created_at_id"),
         "refunds",
-        ["status", "next_attempt_at"],
+        ["status", "created_at", "id"],
         unique=False,
     )
 

@@ -19,7 +19,7 @@ def _freeze_time(time_machine):
 
 @pytest.fixture
 def provider(app):
-    return create_available_interpreter()
+    return create_available_interpreter(has_emergency_duty=True)
 
 
 @pytest.fixture

@@ -61,3 +61,14 @@ def run_operation(operation, user, booking, *arguments):
     operation(user, booking.id, *arguments)
     commit()
     return booking
+
+
+def start_extension(client, booking, minutes):
+    path = f"/bookings/{booking.id}"
+    price = client.post(f"{path}/extension-quote", json={"minutes": minutes}).json
+    body = {
+        "minutes": minutes,
+        "expectedTotal": price.get("total", 0),
+        "currentDurationMin": booking.duration_min,
+    }
+    return client.post(f"{path}/extensions", json=body)

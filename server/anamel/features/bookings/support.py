@@ -1,23 +1,74 @@
 """The admin's operations on bookings and offers."""
 
+import re
 import uuid
+from contextlib import suppress
+
+from sqlalchemy import ColumnElement, func, select, union
+from sqlalchemy.orm import joinedload
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.errors import ConflictError
+from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
+from anamel.features.admins.user_search import build_user_condition
 from anamel.features.bookings.models import Booking, BookingStatus, EmergencyMinuteGrant, EndReason
 from anamel.features.bookings.notifications import (
     MINUTES_GRANTED,
     SUPPORT_REFUND,
     notify_participant,
 )
+from anamel.features.bookings.queries import PARTY_OPTIONS
 from anamel.features.bookings.settlement import list_paid_blocks, refund_booking
 from anamel.features.bookings.transitions import lock_booking, publish_booking, require_status
 from anamel.features.notifications.operations import NotificationLink, send_notification
 from anamel.features.payments.earnings import reverse_earning
-from anamel.features.payments.models import RefundReason
+from anamel.features.payments.models import Payment, RefundReason
 from anamel.features.payments.refunds import refund_payment
+
+_IS_UNRESOLVED = Booking.disagreement.is_not(None) & Booking.resolved_at.is_(None)
+
+
+def _build_search_condition(search_text: str) -> ColumnElement[bool]:
+    user_ids = select(User.id).where(build_user_condition(search_text))
+    matches = [
+        select(Booking.id).where(column.in_(user_ids))
+        for column in (Booking.user_id, Booking.provider_id)
+    ]
+    with suppress(ValueError):
+        matches.append(select(Booking.id).filter_by(id=uuid.UUID(search_text)))
+    # A receipt number is the first eight digits of its payment's id.
+    if re.fullmatch("[0-9a-fA-F]{8}", search_text):
+        bounds = [uuid.UUID(search_text.ljust(32, digit)) for digit in "0f"]
+        matches.append(select(Payment.subject_id).where(Payment.id.between(*bounds)))
+    return Booking.id.in_(union(*matches))
+
+
+def search_bookings(query: PageQuery, search_text: str, status: BookingStatus | None) -> Page:
+    statement = select(Booking).options(*PARTY_OPTIONS)
+    if search_text:
+        statement = statement.where(_build_search_condition(search_text))
+    if status:
+        statement = statement.filter_by(status=status)
+    return paginate(statement, query, Booking.created_at, Booking.id)
+
+
+def list_disagreements(query: PageQuery) -> Page:
+    statement = select(Booking).where(_IS_UNRESOLVED).options(*PARTY_OPTIONS)
+    return paginate(statement, query, Booking.created_at, Booking.id, descending=False)
+
+
+def count_disagreements() -> int:
+    return db.session.scalars(select(func.count()).where(_IS_UNRESOLVED)).one()
+
+
+def list_grants(query: PageQuery, user: User | None = None) -> Page:
+    grant = EmergencyMinuteGrant
+    statement = select(grant).options(joinedload(grant.user))
+    if user:
+        statement = statement.filter_by(user_id=user.id)
+    return paginate(statement, query, grant.created_at, grant.id)
 
 
 def grant_emergency_minutes(user: User, minutes: int, reason: str) -> None:
@@ -59,5 +110,7 @@ def refund_in_part(booking_id: uuid.UUID, amount: int, expected_refunded_amount:
     return booking
 
 
-def resolve_disagreement(booking_id: uuid.UUID) -> None:
-    lock_booking(booking_id).resolved_at = get_current_time()
+def resolve_disagreement(booking_id: uuid.UUID) -> Booking:
+    booking = lock_booking(booking_id)
+    booking.resolved_at = get_current_time()
+    return booking

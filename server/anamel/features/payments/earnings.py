@@ -22,6 +22,19 @@ class EarningsSummary:
     commission_percent: int
 
 
+@dataclass(frozen=True)
+class Balance:
+    """The sums of a provider's unpaid earnings."""
+
+    amount: int = 0
+    gross_amount: int = 0
+    platform_funded_amount: int = 0
+
+    @property
+    def platform_funded_percent(self) -> int:
+        return 100 * self.platform_funded_amount // self.gross_amount if self.gross_amount else 0
+
+
 def record_earning(
     provider_id: uuid.UUID | None,
     kind: PurchaseKind,
@@ -78,16 +91,12 @@ def reverse_earning(subject_id: uuid.UUID) -> None:
 
 
 def get_earnings_summary(provider: User) -> EarningsSummary:
-    unpaid_amount = select(func.coalesce(func.sum(Earning.amount), 0)).where(
-        Earning.provider_id == provider.id, Earning.payout_id.is_(None)
+    payouts = select(func.sum(Payout.amount)).where(Payout.provider_id == provider.id)
+    return EarningsSummary(
+        unpaid_amount=get_balances([provider.id])[provider.id].amount,
+        paid_amount=db.session.scalar(payouts) or 0,
+        commission_percent=get_config().commission_percent,
     )
-    paid_amount = select(func.coalesce(func.sum(Payout.amount), 0)).where(
-        Payout.provider_id == provider.id
-    )
-    row = db.session.execute(
-        select(unpaid_amount.scalar_subquery(), paid_amount.scalar_subquery())
-    ).one()
-    return EarningsSummary(row[0], row[1], get_config().commission_percent)
 
 
 def list_earnings(provider: User, query: PageQuery) -> Page:
@@ -98,6 +107,27 @@ def list_earnings(provider: User, query: PageQuery) -> Page:
 def list_payouts(provider: User, query: PageQuery) -> Page:
     statement = select(Payout).where(Payout.provider_id == provider.id)
     return paginate(statement, query, Payout.created_at, Payout.id)
+
+
+def list_unpaid_providers(query: PageQuery) -> Page:
+    provider_ids = (
+        select(Earning.provider_id)
+        .filter_by(payout_id=None)
+        .group_by(Earning.provider_id)
+        .having(func.sum(Earning.amount) != 0)
+    )
+    statement = select(User).where(User.id.in_(provider_ids))
+    return paginate(statement, query, User.name, User.id, descending=False)
+
+
+def get_balances(provider_ids: list[uuid.UUID]) -> dict[uuid.UUID, Balance]:
+    columns = (Earning.amount, Earning.gross_amount, Earning.platform_funded_amount)
+    rows = db.session.execute(
+        select(Earning.provider_id, *(func.sum(column) for column in columns))
+        .where(Earning.provider_id.in_(provider_ids), Earning.payout_id.is_(None))
+        .group_by(Earning.provider_id)
+    )
+    return dict.fromkeys(provider_ids, Balance()) | {row[0]: Balance(*row[1:]) for row in rows}
 
 
 def record_payout(provider_id: uuid.UUID, expected_amount: int, reference: str) -> Payout:

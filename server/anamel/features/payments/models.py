@@ -115,7 +115,7 @@ class Payment(Entity):
 class Refund(Entity):
     __tablename__ = "refunds"
     __table_args__ = (
-        Index(None, "status", "next_attempt_at"),
+        Index(None, "status", "created_at", "id"),
         CheckConstraint("amount > 0", name="amount"),
     )
 

@@ -5,10 +5,13 @@ import uuid
 from datetime import timedelta
 
 from celery import shared_task
+from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.errors import ConflictError
+from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.core.tasks import enqueue_task
 from anamel.core.transactions import commit
 from anamel.features.payments.events import emit_payment_update
@@ -40,6 +43,16 @@ def refund_payment(payment: Payment, reason: RefundReason, amount: int | None = 
     enqueue_task(submit_due_refund, str(refund.id))
     emit_payment_update(payment)
     return amount
+
+
+def list_refunds(status: RefundStatus, query: PageQuery) -> Page:
+    statement = select(Refund).filter_by(status=status).options(joinedload(Refund.payment))
+    return paginate(statement, query, Refund.created_at, Refund.id)
+
+
+def count_failed_refunds() -> int:
+    statement = select(func.count()).where(Refund.status == RefundStatus.FAILED)
+    return db.session.scalars(statement).one()
 
 
 def retry_failed_refund(refund_id: uuid.UUID) -> None:

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { PagedList } from '@/src/components/blocks/PagedList';
 import { ProviderCard } from '@/src/components/blocks/ProviderCard';
 import { Screen } from '@/src/components/blocks/Screen';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { useOffers } from '@/src/hooks/useOffers';
 
 import {
@@ -23,8 +24,6 @@ import {
 import { ModePicker, SERVICE_TYPES, type ScheduledMode } from './ModePicker';
 import { useInterpreters } from './useInterpreters';
 
-const SEARCH_DELAY_MS = 300;
-
 export function BookScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,20 +31,12 @@ export function BookScreen() {
   const [mode, setMode] = useState<ScheduledMode>('remote');
   const [filters, setFilters] = useState<Filters>({});
   const [searchText, setSearchText] = useState('');
-  const [search, setSearch] = useState('');
+  const search = useDebouncedValue(searchText.trim());
   const query = useInterpreters({
     ...filters,
     serviceType: SERVICE_TYPES[mode],
     search: search || undefined,
   });
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setSearch(searchText.trim()),
-      SEARCH_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [searchText]);
 
   function clearFilters(): void {
     setFilters({});
