@@ -11,7 +11,9 @@ export const fakeDocuments: DocumentsAdapter = {
   async readAsset(assetModule) {
     const response = await fetch(Asset.fromModule(assetModule).uri);
     const bytes = new Uint8Array(await response.arrayBuffer());
-    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+    return btoa(
+      Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''),
+    );
   },
   createPdf: async ({ html }) =>
     URL.createObjectURL(new Blob([html], { type: 'text/html' })),

@@ -29,7 +29,7 @@ def test_free_course_enrolls_at_once(client):
 
 
 def test_paid_course_is_not_joined_for_free(client, course):
-    assert client.post(f"/courses/{course.id}/enrollment").json["code"] == "course_price_changed"
+    assert client.post(f"/courses/{course.id}/enrollment").json["code"] == "price_changed"
 
 
 def test_pending_payment_gives_no_access(client, course):
@@ -66,7 +66,7 @@ def test_second_enrollment_is_refused(client, course):
 
 
 def test_price_other_than_the_one_shown_is_refused(client, course):
-    assert start_purchase(client, course, price=3900).json["code"] == "course_price_changed"
+    assert start_purchase(client, course, price=3900).json["code"] == "price_changed"
 
 
 def test_pending_payment_of_an_old_price_is_replaced(client, course):

@@ -50,7 +50,7 @@ def _lock_course_on_sale(learner: User, course_id: uuid.UUID, expected_price: in
         raise ForbiddenError(f"A block exists with the teacher of {course_id}", "peer_blocked")
     if course.price != expected_price:
         message = f"The price is {course.price}, not {expected_price}"
-        raise ConflictError("course_price_changed", message)
+        raise ConflictError("price_changed", message)
     return course
 
 

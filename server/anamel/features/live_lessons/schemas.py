@@ -10,6 +10,7 @@ from anamel.features.streaming.schemas import IceServerSchema
 
 class LiveLessonSchema(ResponseSchema):
     id = fields.UUID(attribute="lesson.id")
+    course_id = fields.UUID(attribute="lesson.course_id")
     title = fields.String(attribute="lesson.title")
     description = fields.String(attribute="lesson.description")
     live_at = fields.AwareDateTime(attribute="lesson.live_at")

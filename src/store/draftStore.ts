@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { registerLocalData } from './localData';
+import { createPersistOptions } from './storage';
+
+/** Unsent form values by key, kept across restarts. */
+const useDraftStore = create<Record<string, unknown>>()(
+  persist(() => ({}), createPersistOptions('drafts')),
+);
+
+export function readDraft<Draft>(key: string): Draft | undefined {
+  return useDraftStore.getState()[key] as Draft | undefined;
+}
+
+export function writeDraft(key: string, draft: unknown): void {
+  useDraftStore.setState({ [key]: draft });
+}
+
+export function deleteDraft(key: string): void {
+  useDraftStore.setState(({ [key]: _draft, ...drafts }) => drafts, true);
+}
+
+registerLocalData({
+  load: useDraftStore.persist.rehydrate,
+  erase: (reason) => {
+    if (reason !== 'dataDeleted') {
+      useDraftStore.setState({}, true);
+    }
+  },
+});
