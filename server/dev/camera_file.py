@@ -19,7 +19,8 @@ from dev.sign_videos import render_sign_video
 # Chromium plays every Motion JPEG file at this rate.
 FRAME_RATE = 30
 WIDTH, HEIGHT = 480, 640
-HOLD_SECONDS = 1.2
+LEAD_IN_SECONDS = 0.5
+HOLD_SECONDS = 1.0
 
 
 def encode_portrait_frame(image: Array) -> bytes:
@@ -34,12 +35,12 @@ def encode_portrait_frame(image: Array) -> bytes:
 
 
 def generate_frames(path: Path) -> Iterator[bytes]:
-    """Yield the video at FRAME_RATE, then hold its last frame, which ends the sign."""
+    """Yield the video at FRAME_RATE, pausing on its first and last frames as a signer does."""
     frame_count = 0
     frame = b""
     for image, time_ms in read_video_frames(path):
         frame = encode_portrait_frame(image)
-        while frame_count <= round(time_ms * FRAME_RATE / 1000):
+        while frame_count <= round((LEAD_IN_SECONDS + time_ms / 1000) * FRAME_RATE):
             frame_count += 1
             yield frame
     yield from [frame] * round(HOLD_SECONDS * FRAME_RATE)
