@@ -10,8 +10,6 @@ from anamel.features.admins.operations import disable_admin, find_admin
 from anamel.features.admins.sign_in import LOCKOUT_DURATION, MAX_TOTP_ATTEMPT_COUNT, create_totp
 from tests.support.console import get_notices
 
-pytest_plugins = ["tests.support.console"]
-
 
 @pytest.fixture(autouse=True)
 def clock(time_machine):

@@ -10,10 +10,11 @@ from anamel.admin_console.navigation import list_navigation_entries, list_user_l
 from anamel.core.access import get_access_policy
 from anamel.core.transactions import commit
 from anamel.features.admins.operations import create_admin, find_admin, list_access_log
+from anamel.features.media.models import MediaKind
+from anamel.features.media.urls import create_media_url
+from tests.media.factories import create_media
 from tests.support.console import get_notices
 from tests.support.factories import UserFactory
-
-pytest_plugins = ["tests.support.console"]
 
 
 def build_path(rule):
@@ -104,6 +105,16 @@ def test_next_page_keeps_the_search(console_client):
     next_url = re.search(r'href="([^"]+)">Next page', first_page)[1]
 
     assert str(older_match.id) in console_client.get(html.unescape(next_url)).text
+
+
+def test_identity_document_opens_only_for_a_signed_in_admin(
+    console_client, anonymous_console_client, client, user
+):
+    url = create_media_url(create_media(user, MediaKind.ID_DOCUMENT))
+
+    readers = (console_client, anonymous_console_client, client)
+
+    assert [reader.get(url).status_code for reader in readers] == [200, 302, 403]
 
 
 def test_viewing_a_profile_is_logged(console_client, admin, user):

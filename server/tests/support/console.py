@@ -1,4 +1,4 @@
-"""Fixtures of the admin console, which a test module loads through `pytest_plugins`."""
+"""Fixtures of the admin console."""
 
 import html
 import re

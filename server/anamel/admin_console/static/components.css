@@ -62,6 +62,13 @@ th {
 td {
   border-top: 1px solid var(--border);
 }
+td a:not(.button) {
+  font-weight: 600;
+  text-decoration: none;
+}
+td a:not(.button):hover {
+  text-decoration: underline;
+}
 .details {
   display: grid;
   grid-template-columns: max-content minmax(0, 1fr);

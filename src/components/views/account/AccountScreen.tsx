@@ -15,12 +15,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 
 import { Button } from '@/src/components/atoms/Button';
+import { Notice } from '@/src/components/atoms/Notice';
 import { ConfirmSheet } from '@/src/components/blocks/ConfirmSheet';
 import { QueryState } from '@/src/components/blocks/QueryState';
 import { Screen } from '@/src/components/blocks/Screen';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useProviderAccount } from '@/src/hooks/useProviderAccount';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
+import { hasPendingChanges } from '@/src/store/offlineSync';
 import { signOut } from '@/src/store/sessionStore';
 
 import { ActivityTabs } from './ActivityTabs';
@@ -139,7 +141,11 @@ export function AccountScreen() {
         message={t('account.signOutMessage')}
         confirmLabel={t('account.signOut')}
         onConfirm={signOut}
-      />
+      >
+        {isSigningOut && hasPendingChanges() && (
+          <Notice tone="danger" message={t('account.signOutUnsynced')} />
+        )}
+      </ConfirmSheet>
     </Screen>
   );
 }

@@ -76,7 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xxs / 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.inset,

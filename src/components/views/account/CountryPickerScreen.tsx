@@ -8,6 +8,7 @@ import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 
+import { Badge } from '@/src/components/atoms/Badge';
 import { Card } from '@/src/components/atoms/Card';
 import { Icon } from '@/src/components/atoms/Icon';
 import { Row } from '@/src/components/atoms/Stack';
@@ -17,14 +18,9 @@ import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { Screen } from '@/src/components/blocks/Screen';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 import { getLanguage } from '@/src/locale/i18n';
-import { spacing } from '@/src/theme';
+import { sizes, spacing } from '@/src/theme';
 
-import {
-  getCountryName,
-  getFlagEmoji,
-  listCountryCodes,
-  matchesCountry,
-} from './countries';
+import { getCountryName, listCountryCodes, matchesCountry } from './countries';
 
 export function CountryPickerScreen() {
   const { t } = useTranslation();
@@ -50,9 +46,9 @@ export function CountryPickerScreen() {
           }
         >
           <Row gap="sm">
-            <Text aria-hidden variant="subheading">
-              {getFlagEmoji(countryCode)}
-            </Text>
+            <Row aria-hidden style={{ minWidth: sizes.touchTarget }}>
+              <Badge tone="brand" label={countryCode} />
+            </Row>
             <Text variant="bodyStrong" style={{ flex: 1 }}>
               {getCountryName(countryCode, language)}
             </Text>

@@ -19,15 +19,6 @@ export function getCountryName(code: string, language: Language): string {
   return getName(code, language) ?? code;
 }
 
-export function getFlagEmoji(code: string): string {
-  const REGIONAL_INDICATOR_OFFSET = 0x1f1a5;
-  return String.fromCodePoint(
-    ...[...code].map(
-      (letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET,
-    ),
-  );
-}
-
 /** Returns every code: the Gulf countries first, then the others by name. */
 export function listCountryCodes(language: Language): string[] {
   const otherCodes = COUNTRY_CODES.filter(
