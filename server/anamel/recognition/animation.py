@@ -12,6 +12,7 @@ from typing import TypedDict
 import numpy as np
 
 from anamel.recognition.errors import NoSignError
+from anamel.recognition.handshape import flatten_points
 from anamel.recognition.landmarks import (
     EARS,
     ELBOWS,
@@ -126,20 +127,24 @@ def _create_resting_hands() -> Array:
 
 
 def write_animations(path: Path, animations: dict[str, Animation]) -> None:
-    points = np.concatenate([animation.points for animation in animations.values()])
-    np.savez_compressed(
-        path,
-        sign_ids=np.array(list(animations)),
-        keyframe_counts=np.array([len(animation.points) for animation in animations.values()]),
-        times_ms=np.concatenate([animation.times_ms for animation in animations.values()]),
-        points=np.round(points * _STORAGE_SCALE).astype(np.int16),
-    )
+    """Store one row per keyframe: its time, then its points."""
+    tables = {
+        sign_id: np.column_stack(
+            [animation.times_ms, flatten_points(animation.points) * _STORAGE_SCALE]
+        )
+        .round()
+        .astype(np.int16)
+        for sign_id, animation in animations.items()
+    }
+    np.savez_compressed(path, **tables)
 
 
 @cache
 def _load_animations() -> dict[str, Animation]:
     with np.load(ANIMATIONS_PATH, allow_pickle=False) as archive:
-        boundaries = np.cumsum(archive["keyframe_counts"])[:-1]
-        times = np.split(archive["times_ms"], boundaries)
-        points = np.split(archive["points"] / _STORAGE_SCALE, boundaries)
-        return dict(zip(archive["sign_ids"].tolist(), map(Animation, times, points), strict=True))
+        return {
+            sign_id: Animation(
+                table[:, 0], table[:, 1:].reshape(len(table), -1, 2) / _STORAGE_SCALE
+            )
+            for sign_id, table in archive.items()
+        }

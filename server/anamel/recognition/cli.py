@@ -23,12 +23,13 @@ _datasets_option = click.option(
     type=click.Path(exists=True, file_okay=False, path_type=Path),
     help="Directory that holds karsl/, arsl21l/ and egyptian/.",
 )
+_json_option = click.option("--json", "is_json", is_flag=True, help="Print one JSON object.")
 _jobs_option = click.option(
     "--jobs",
     "job_count",
     type=click.IntRange(min=1),
     default=max(1, (os.cpu_count() or 1) - 1),
-    help="Processes that track clips. Defaults to all cores but one.",
+    help="Worker processes. Defaults to all cores but one.",
 )
 
 
@@ -82,3 +83,30 @@ def train_model(
 
     train_model_files(dataset_directory, dataset_names, output_directory, job_count)
     click.echo(f"Wrote the model to {output_directory}")
+
+
+@main.command("evaluate")
+@_datasets_option
+@_json_option
+@_jobs_option
+def evaluate_model(dataset_directory: Path, is_json: bool, job_count: int) -> None:
+    """Measure accuracy on unseen signers, training a new model for each fold."""
+    from anamel.recognition.evaluation.accuracy import evaluate_accuracy
+
+    _print_figures(evaluate_accuracy(dataset_directory, job_count), is_json)
+
+
+@main.command("benchmark")
+@_datasets_option
+@_json_option
+def benchmark_model(dataset_directory: Path, is_json: bool) -> None:
+    """Measure the CPU time, latency and memory of the committed model."""
+    from anamel.recognition.evaluation.benchmark import run_benchmark
+
+    _print_figures(run_benchmark(dataset_directory), is_json)
+
+
+def _print_figures(figures: dict[str, float], is_json: bool) -> None:
+    rounded = {name: round(value, 4) for name, value in figures.items()}
+    lines = [f"{name:<44}{value}" for name, value in rounded.items()]
+    click.echo(json.dumps(rounded) if is_json else "\n".join(lines))

@@ -23,7 +23,7 @@ class HandGeometry(NamedTuple):
 
 
 def flatten_points(points: Array) -> Array:
-    return points.reshape(*points.shape[:-2], -1)
+    return points.reshape(*points.shape[:-2], points.shape[-2] * points.shape[-1])
 
 
 def describe_hand(points: Array) -> HandGeometry:

@@ -5,6 +5,7 @@ hand has bounced, slid aside or changed shape. Lowering the hand ends the word.
 """
 
 from collections import deque
+from itertools import takewhile
 from typing import NamedTuple
 
 import numpy as np
@@ -20,6 +21,7 @@ from anamel.recognition.landmarks import (
 from anamel.recognition.letters import get_hand_size
 from anamel.recognition.matching.trajectory import MAX_SIGNING_DEPTH, locate_hands
 from anamel.recognition.model import Model
+from anamel.recognition.moving_letters import apply_movement
 from anamel.recognition.segments import Framing, Segment
 
 HOLD_MS = 280
@@ -27,11 +29,13 @@ WORD_GAP_MS = 700
 _RELEASE_GAP_MS = 250
 _MOVEMENT_WINDOW_MS = 1100
 _MIN_CONFIDENCE = 0.25
+_MIN_CONFIDENCE_WITHOUT_RELEASE = 0.8
 _MIN_HAND_SCORE = 0.2
 # Distances are in hand sizes (see `get_hand_size`).
 _STILL_DISTANCE = 0.25
 _REPEAT_DISTANCE = 1.0
 _SHAPE_CHANGE_DISTANCE = 0.45
+_MOVING_SHAPE_DISTANCE = 0.6
 
 
 class _Hand(NamedTuple):
@@ -97,29 +101,35 @@ class LetterRecognizer:
 
     def _emit_letter(self) -> list[Segment]:
         last = self._hands[-1]
-        hands: list[_Hand] = []
-        for hand in reversed(self._hands):
-            if _measure_shape_distance(hand.points, last.points) > _SHAPE_CHANGE_DISTANCE:
-                break
-            hands.insert(0, hand)
-        ranking = self.model.create_candidates(
-            self.model.letter_classifier.rank_letters(
-                np.stack([hand.points for hand in hands]),
-                np.stack([hand.world_points for hand in hands]),
-            )
+        final_hands = [hand for hand in self._hands if last.time_ms - hand.time_ms <= HOLD_MS]
+        probabilities = self.model.letter_classifier.classify_frames(
+            np.stack([hand.points for hand in final_hands]),
+            np.stack([hand.world_points for hand in final_hands]),
         )
-        best = ranking[0]
-        if best.confidence < _MIN_CONFIDENCE:
+        shape_id = max(probabilities, key=probabilities.__getitem__)
+        if probabilities[shape_id] < _MIN_CONFIDENCE:
             return []
+        is_repeat = shape_id == self._held_sign_id
+        # The bounce that doubles a letter must not be read as a hamza.
+        if not is_repeat:
+            probabilities = apply_movement(probabilities, self._get_points_of_last_shape())
         self._hands.clear()
-        if self._held_points is not None and (
-            best.sign_id == self._held_sign_id or best.confidence < 0.8
-        ):
+        is_unchanged = is_repeat or max(probabilities.values()) < _MIN_CONFIDENCE_WITHOUT_RELEASE
+        if self._held_points is not None and is_unchanged:
             return []
+        ranking = self.model.create_candidates(probabilities)
         segment = Segment.from_ranking(ranking, last.time_ms, starts_word=self._starts_word)
-        self._held_sign_id, self._held_points = best.sign_id, last.points
+        self._held_sign_id, self._held_points = shape_id, last.points
         self._starts_word = False
         return [segment]
+
+    def _get_points_of_last_shape(self) -> Array:
+        last_points = self._hands[-1].points
+        recent_points = takewhile(
+            lambda points: _measure_shape_distance(points, last_points) <= _MOVING_SHAPE_DISTANCE,
+            (hand.points for hand in reversed(self._hands)),
+        )
+        return np.stack(list(recent_points)[::-1])
 
 
 def _select_spelling_hand(frame: LandmarkFrame) -> _Hand | None:

@@ -3,7 +3,8 @@
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass, replace
 from functools import cache
-from itertools import islice
+from heapq import nlargest
+from operator import itemgetter
 from pathlib import Path
 
 from anamel.recognition.letters import LetterClassifier
@@ -63,7 +64,7 @@ class Model:
         ]
 
     def create_candidates(self, confidences: Mapping[str, float]) -> list[Candidate]:
-        best = islice(confidences.items(), 1 + MAX_ALTERNATIVE_COUNT)
+        best = nlargest(1 + MAX_ALTERNATIVE_COUNT, confidences.items(), key=itemgetter(1))
         return [Candidate(sign_id, self.texts[sign_id], confidence) for sign_id, confidence in best]
 
 

@@ -20,7 +20,7 @@ def write_model_file(path: Path, matcher: SignMatcher, letter_classifier: Letter
     groups = {
         "letters": letter_classifier.parameters,
         "projection": matcher.encoder.projection,
-        **{f"network{row}": network for row, network in enumerate(matcher.encoder.networks)},
+        "network": matcher.encoder.network or {},
         "confidence": {"coefficients": matcher.confidence_coefficients},
         "index": {
             "sign_ids": index.sign_ids,
@@ -46,10 +46,7 @@ def read_model_file(path: Path) -> tuple[SignMatcher, LetterClassifier]:
             group_name, name = key.split("/")
             group = groups.setdefault(group_name, {})
             group[name] = array.astype(np.float32) if array.dtype.kind == "f" else array
-    encoder = Encoder(
-        [group for name, group in groups.items() if name.startswith("network")],
-        groups["projection"],
-    )
+    encoder = Encoder(groups.get("network"), groups["projection"])
     matcher = SignMatcher(
         encoder, (_create_index(groups["index"]),), groups["confidence"]["coefficients"]
     )

@@ -1,163 +1,120 @@
-"""Finds where signs begin and end in a stream of landmarks, and names them.
+"""Finds where signing begins and ends in a stream of landmarks.
 
-A sign ends when the hands come to rest, leave the view, or hold still while raised.
+A span ends when the hands come to rest, leave the view, or hold still while raised.
 """
 
-from collections import deque
+from collections.abc import Sequence
 
 import numpy as np
 
-from anamel.recognition.landmarks import (
-    Array,
-    LandmarkFrame,
-    LandmarkSequence,
-    get_body_scale,
-    is_present,
-)
-from anamel.recognition.matching.trajectory import (
-    MAX_SIGNING_DEPTH,
-    Trajectory,
-    build_trajectory,
-    extract_sign,
-    get_raised_weights,
-    locate_hands,
-)
+from anamel.recognition.hand_motion import HandPose, measure_pose_distances, observe_hands
+from anamel.recognition.landmarks import LandmarkFrame, is_present
+from anamel.recognition.matching.trajectory import MAX_SIGNING_DEPTH
 from anamel.recognition.model import Model
-from anamel.recognition.segments import CONFIDENCE_THRESHOLD, Candidate, Framing, Segment
+from anamel.recognition.segments import Framing, Segment
+from anamel.recognition.span_decoder import Reading, read_sign, split_reading
 
 REST_MS = 250
-CONFIDENT_HOLD_MS = 380
-UNSURE_HOLD_MS = 680
-MAX_SIGN_MS = 6000
-MIN_SIGN_MS = 250
+CONFIDENT_HOLD_MS = 450
+UNSURE_HOLD_MS = 530
+MIN_SPAN_MS = 850
+MAX_SPAN_MS = 5000
+MAX_RETRACTION_MS = 900
 # Distances are in shoulder widths.
-STILL_DISTANCE = 0.05
-RESUME_DISTANCE = 0.15
-MAX_STILL_SIGN_DEPTH = 0.6
-MIN_HAND_SCORE = 0.1
-_LEAD_IN_MS = 300
+STILL_DISTANCE = 0.07
+RESUME_DISTANCE = 0.13
+LOWERED_DEPTH = 0.75
 
 
 class WordRecognizer:
     def __init__(self, model: Model) -> None:
         self.model = model
         self.framing = Framing.NOBODY
-        self._frames: deque[LandmarkFrame] = deque()
-        self._last_raised_ms = 0.0
-        self._held_frame: LandmarkFrame | None = None
+        self._poses: list[HandPose] = []
+        """The frames of the open span in which a hand is raised."""
+        self._previous_pose: HandPose | None = None
+        self._held_pose: HandPose | None = None
         """The pose in which the previous sign ended, while the hands remain in it."""
-        self._follows_hold = False
+        self._follows_sign = False
 
     def push_landmarks(self, frame: LandmarkFrame) -> list[Segment]:
-        is_raised = self._update_framing(frame)
-        if not is_raised:
-            is_resting = frame.time_ms - self._last_raised_ms >= REST_MS
-            return self.finish() if is_resting else []
-        self._last_raised_ms = frame.time_ms
-        self._frames.append(frame)
-        if self._held_frame:
-            if _measure_distances([self._held_frame, frame])[0] < RESUME_DISTANCE:
-                while frame.time_ms - self._frames[0].time_ms > _LEAD_IN_MS:
-                    self._frames.popleft()
+        previous_pose = self._previous_pose
+        pose = self._previous_pose = observe_hands(frame, previous_pose)
+        self.framing = _get_framing(pose)
+        if pose is None or pose.depths.min() >= MAX_SIGNING_DEPTH:
+            last_pose = self._poses[-1] if self._poses else self._held_pose
+            is_resting = last_pose and frame.time_ms - last_pose.time_ms >= REST_MS
+            return self._close_span(is_lowered=True) if is_resting else []
+        if self._held_pose:
+            if measure_pose_distances([self._held_pose], pose)[0] < RESUME_DISTANCE:
                 return []
-            self._held_frame = None
-        return self._close_if_held(frame)
+            self._held_pose = None
+        self._poses.append(pose)
+        return self._close_if_held(pose)
 
     def finish(self) -> list[Segment]:
-        """End the open sign, if any."""
-        segments = []
-        if self._frames and not self._held_frame:
-            segments = self._close_sign(self._rank_open_sign(), self._find_hold_start_ms())
-        self._frames.clear()
-        self._held_frame = None
-        self._follows_hold = False
-        return segments
+        """End the open span, if any."""
+        return self._close_span(is_lowered=False)
 
-    def _update_framing(self, frame: LandmarkFrame) -> bool:
-        """Set `framing` and return whether a hand is raised, even one too blurred to track."""
-        if not is_present(frame.body):
-            self.framing = Framing.NOBODY
-            return False
-        depths = locate_hands(frame.body, frame.hands, get_body_scale(frame.body))[:, 1]
-        is_raised = depths < MAX_SIGNING_DEPTH
-        is_visible = (is_raised & is_present(frame.hands)).any()
-        self.framing = Framing.HANDS_VISIBLE if is_visible else Framing.NO_HANDS
-        return bool(is_raised.any())
+    def _close_span(self, *, is_lowered: bool) -> list[Segment]:
+        readings = []
+        if self._poses and not self._is_retraction(is_lowered=is_lowered):
+            readings = split_reading(self.model, self._read_open_span())
+        self._poses, self._held_pose, self._follows_sign = [], None, False
+        return _create_segments(readings)
 
-    def _find_hold_start_ms(self) -> float:
-        """Return since when the hands have been where they are in the last frame."""
-        end_ms = self._frames[-1].time_ms
-        recent = [frame for frame in self._frames if end_ms - frame.time_ms <= 2 * UNSURE_HOLD_MS]
-        moved_indices = np.flatnonzero(_measure_distances(recent) > STILL_DISTANCE)
-        return recent[moved_indices[-1] + 1 if len(moved_indices) else 0].time_ms
-
-    def _close_if_held(self, frame: LandmarkFrame) -> list[Segment]:
-        hold_start_ms = self._find_hold_start_ms()
-        hold_ms = frame.time_ms - hold_start_ms
-        is_overdue = frame.time_ms - self._frames[0].time_ms >= MAX_SIGN_MS
-        if hold_ms < CONFIDENT_HOLD_MS and not is_overdue:
+    def _close_if_held(self, pose: HandPose) -> list[Segment]:
+        hold_ms = pose.time_ms - _find_hold_start_ms(self._poses)
+        span_ms = pose.time_ms - self._poses[0].time_ms
+        is_overdue = span_ms >= MAX_SPAN_MS
+        # A hold at the very start of a span is usually the signer getting ready.
+        if span_ms < MIN_SPAN_MS or (hold_ms < CONFIDENT_HOLD_MS and not is_overdue):
             return []
-        ranking = self._rank_open_sign()
-        # An unsure match may be the first half of a sign, so it waits longer for the rest.
-        if not (_is_confident(ranking) or hold_ms >= UNSURE_HOLD_MS or is_overdue):
-            return []
-        segments = self._close_sign(ranking, hold_start_ms)
-        self._held_frame = frame
-        self._follows_hold = True
-        return segments
+        reading = self._read_open_span()
+        if not reading.is_confident and not is_overdue:
+            # An unsure match may be the first half of a sign, so it waits longer for the rest.
+            if hold_ms < UNSURE_HOLD_MS:
+                return []
+            if self._is_retraction(is_lowered=False):
+                reading = Reading([], [])
+        readings = split_reading(self.model, reading)
+        self._follows_sign = True
+        if hold_ms < CONFIDENT_HOLD_MS and len(readings) > 1:
+            self._poses = list(readings.pop().poses)
+        else:
+            self._poses, self._held_pose = [], pose
+        return _create_segments(readings)
 
-    def _rank_open_sign(self) -> list[Candidate]:
-        """Return an empty ranking for movement that is not a sign."""
-        sequence = LandmarkSequence.from_frames(self._frames)
-        duration_ms = sequence.times_ms[-1] - sequence.times_ms[0]
-        if duration_ms < MIN_SIGN_MS or sequence.hand_scores.max() < MIN_HAND_SCORE:
-            return []
-        sign = extract_sign(sequence)
-        if sign is None or _is_resting(sign):
-            return []
-        ranking = self.model.create_candidates(self.model.matcher.rank_signs(sign))
-        if self._follows_hold and _is_retraction(sequence) and not _is_confident(ranking):
-            return []
-        return ranking
+    def _read_open_span(self) -> Reading:
+        return read_sign(self.model, self._poses, follows_sign=self._follows_sign)
 
-    def _close_sign(self, ranking: list[Candidate], end_ms: float) -> list[Segment]:
-        self._frames.clear()
-        return [Segment.from_ranking(ranking, end_ms)] if ranking else []
-
-
-def _is_confident(ranking: list[Candidate]) -> bool:
-    return bool(ranking) and ranking[0].confidence >= CONFIDENCE_THRESHOLD
+    def _is_retraction(self, *, is_lowered: bool) -> bool:
+        """Return whether the hands only sink from where the previous sign left them."""
+        depths = np.array([pose.depths.min() for pose in self._poses])
+        rise = (np.maximum.accumulate(depths) - depths).max()
+        moving_ms = _find_hold_start_ms(self._poses) - self._poses[0].time_ms
+        ends_low = is_lowered or depths[-1] > LOWERED_DEPTH
+        return bool(
+            self._follows_sign and ends_low and rise < 0.1 and moving_ms < MAX_RETRACTION_MS
+        )
 
 
-def _measure_distances(frames: list[LandmarkFrame]) -> Array:
-    """Return how far the raised hands are, in each frame, from their pose in the last frame."""
-    # One body for all frames: a new body estimate must not look like a movement of the hands.
-    sequence = LandmarkSequence.from_frames(frames)
-    body = sequence.body.copy()
-    body[:, :9] = body[-1, :9]
-    trajectory = build_trajectory(LandmarkSequence(**{**vars(sequence), "body": body}))
-    if trajectory is None:
-        return np.zeros(len(frames))
-    points = trajectory.positions[..., None, :] + trajectory.shapes[..., :2]
-    distances = np.linalg.norm(points - points[-1], axis=-1).mean(axis=-1)
-    raised = get_raised_weights(trajectory.positions)
-    return (distances * np.minimum(raised, raised[-1]) + 0.2 * abs(raised - raised[-1])).max(
-        axis=-1
-    )
+def _get_framing(pose: HandPose | None) -> Framing:
+    if pose is None:
+        return Framing.NOBODY
+    is_visible = (pose.depths < MAX_SIGNING_DEPTH) & is_present(pose.frame.hands)
+    return Framing.HANDS_VISIBLE if is_visible.any() else Framing.NO_HANDS
 
 
-def _is_resting(sign: Trajectory) -> bool:
-    """Return whether the hands only lie still and low, as when folded or on a table."""
-    points = sign.positions[..., None, :] + sign.shapes[..., :2]
-    travel = np.ptp(points, axis=0).max(axis=-1).mean(axis=-1).max()
-    return bool(sign.positions[..., 1].min() > MAX_STILL_SIGN_DEPTH and travel < RESUME_DISTANCE)
+def _find_hold_start_ms(poses: Sequence[HandPose]) -> float:
+    """Return since when the hands have been where they are in the last of `poses`."""
+    moved_indices = np.flatnonzero(measure_pose_distances(poses, poses[-1]) > STILL_DISTANCE)
+    return poses[moved_indices[-1] + 1 if len(moved_indices) else 0].time_ms
 
 
-def _is_retraction(sequence: LandmarkSequence) -> bool:
-    """Return whether the hands only sink from where the previous sign left them."""
-    trajectory = build_trajectory(sequence)
-    if trajectory is None:
-        return True
-    depths = trajectory.positions[..., 1].min(axis=-1)
-    rise = (np.maximum.accumulate(depths) - depths).max()
-    return bool(rise < 0.1 and depths[-1] > depths[0] + 0.1)
+def _create_segments(readings: Sequence[Reading]) -> list[Segment]:
+    return [
+        Segment.from_ranking(reading.ranking, _find_hold_start_ms(reading.poses))
+        for reading in readings
+        if reading.ranking
+    ]

@@ -9,7 +9,8 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-from anamel.recognition.landmarks import Array
+from anamel.recognition.landmarks import Array, LandmarkSequence
+from anamel.recognition.letter_recognizer import LetterRecognizer
 from anamel.recognition.training.datasets import KarslClip
 from anamel.recognition.training.extraction import (
     PORTRAIT_HEIGHT,
@@ -18,6 +19,7 @@ from anamel.recognition.training.extraction import (
     resample_frames,
 )
 from anamel.recognition.video import read_video_frames
+from anamel.recognition.word_recognizer import WordRecognizer
 
 FRAME_RATE = 15
 FRAME_INTERVAL_MS = 1000 / FRAME_RATE
@@ -69,6 +71,14 @@ def create_streams(clips: Sequence[KarslClip], gap: Gap) -> list[JoinedStream]:
         JoinedStream(tuple(shuffled[start : start + SIGNS_PER_STREAM]), gap)
         for start in range(0, len(shuffled), SIGNS_PER_STREAM)
     ]
+
+
+def recognize_sequence(
+    recognizer: WordRecognizer | LetterRecognizer, sequence: LandmarkSequence
+) -> list[str]:
+    """Run the second half of a live session on `sequence`, the cached output of its tracker."""
+    segments = [each for frame in sequence.to_frames() for each in recognizer.push_landmarks(frame)]
+    return [segment.sign_id for segment in segments + recognizer.finish()]
 
 
 @cache

@@ -1,6 +1,6 @@
 """Embeds each step of a sign, and measures the distance between two embedded signs.
 
-An embedding has several channels whose distances add up: one per trained network, and one of
+An embedding has two channels whose distances add up: one from a trained network, and one of
 geometric features, which generalise to signs unlike any in training.
 """
 
@@ -31,8 +31,6 @@ from anamel.recognition.matching.trajectory import STEP_COUNT, Trajectory
 EMBEDDING_SIZE = 96
 _GEOMETRIC_CHANNEL_WEIGHT = 0.4
 _STEPS = np.arange(STEP_COUNT)
-_EARLIER_STEPS = np.maximum(_STEPS - 2, 0)
-_LATER_STEPS = np.minimum(_STEPS + 2, STEP_COUNT - 1)
 _TIME_SHIFT_COSTS = (((_STEPS[:, None] - _STEPS) / (STEP_COUNT - 1)) ** 2).astype(np.float32)
 
 
@@ -58,8 +56,6 @@ def run_network(
     movement = apply_relu(apply_dense(parameters, "movement", inputs.movement))
     joined = dropout(concatenate([hands, movement], axis=-1))
     hidden = apply_relu(apply_dense(parameters, "step", joined))
-    context = concatenate([hidden[:, _EARLIER_STEPS], hidden, hidden[:, _LATER_STEPS]], axis=-1)
-    hidden = hidden + apply_relu(apply_dense(parameters, "context", context))
     outputs = apply_dense(parameters, "output", dropout(hidden))
     steps = normalize_vectors(outputs[..., 1:] + apply_dense(parameters, "skip", joined))
     return steps, apply_softmax(outputs[..., 0])
@@ -67,17 +63,19 @@ def run_network(
 
 @dataclass(frozen=True)
 class Encoder:
-    networks: list[Parameters]
+    network: Parameters | None
+    """None in a model trained without word clips."""
     projection: Parameters
     """One dense layer: the principal components of the geometric features."""
 
     def embed_signs(self, batch: Trajectory) -> Embeddings:
-        inputs = compute_encoder_inputs(batch)
-        channels = [run_network(parameters, inputs) for parameters in self.networks]
-        steps = [channel_steps for channel_steps, _ in channels]
-        weights = [channel_weights / len(channels) for _, channel_weights in channels]
-        steps.append(apply_dense(self.projection, "projection", compute_geometric_features(batch)))
-        weights.append(np.full(steps[-1].shape[:2], _GEOMETRIC_CHANNEL_WEIGHT / STEP_COUNT))
+        projected = apply_dense(self.projection, "projection", compute_geometric_features(batch))
+        channels = [
+            (projected, np.full(projected.shape[:2], _GEOMETRIC_CHANNEL_WEIGHT / STEP_COUNT))
+        ]
+        if self.network:
+            channels.insert(0, run_network(self.network, compute_encoder_inputs(batch)))
+        steps, weights = zip(*channels, strict=True)
         return Embeddings(np.stack(steps, axis=1), np.stack(weights, axis=1, dtype=np.float32))
 
 

@@ -13,11 +13,14 @@ from anamel.recognition.handshape import (
     measure_point_distances,
 )
 from anamel.recognition.landmarks import Array
-from anamel.recognition.layers import measure_lengths
-from anamel.recognition.matching.trajectory import Trajectory, get_raised_weights
+from anamel.recognition.layers import apply_softmax, measure_lengths
+from anamel.recognition.matching.trajectory import STEP_COUNT, Trajectory, get_raised_weights
 
 _TRACKED_POINTS = [0, 4, 8, 12, 20]
 _LEADING_FINGERTIPS = [4, 8, 12]
+_OSCILLATION_WINDOWS = apply_softmax(
+    -(((np.arange(STEP_COUNT)[:, None] - np.arange(1, STEP_COUNT - 1)) / 4) ** 2)
+)
 _HAND_WEIGHTS = np.array([[0.7], [1.0]], np.float32)
 _TO_RIGHT_HANDS = np.stack([MIRROR_X, np.ones(3, np.float32)])[:, None]
 
@@ -34,6 +37,17 @@ class EncoderInputs(NamedTuple):
 def _saturate(vectors: Array, half_length: float) -> Array:
     """Limit vectors to unit length, so that near and slow things count more than far and fast."""
     return vectors / (half_length + measure_lengths(vectors))
+
+
+def _get_tracked_points(batch: Trajectory) -> Array:
+    return batch.positions[..., None, :] + batch.shapes[..., _TRACKED_POINTS, :2]
+
+
+def _measure_oscillation(points: Array) -> Array:
+    """Return how much (batch, step, 2, point, 2) `points` go back and forth around each step."""
+    moves = np.diff(points, axis=1)
+    reversals = np.sqrt(np.maximum(-(moves[:, 1:] * moves[:, :-1]).sum(axis=-1), 0)).mean(axis=-1)
+    return _saturate((_OSCILLATION_WINDOWS @ reversals)[..., None], 0.008)
 
 
 def _describe_hands(batch: Trajectory) -> tuple[HandGeometry, HandGeometry]:
@@ -56,13 +70,14 @@ def compute_encoder_inputs(batch: Trajectory) -> EncoderInputs:
     ]
     positions = batch.positions
     raised = get_raised_weights(positions)[..., None]
-    points = positions[..., None, :] + batch.shapes[..., _TRACKED_POINTS, :2]
+    points = _get_tracked_points(batch)
     other_palms = positions[:, :, ::-1, None]
     movement = [
         1.5 * positions,
         raised,
         1.5 * raised * flatten_points(_saturate(points - batch.nose[:, :, None, None], 0.4)),
         raised * flatten_points(_saturate(np.gradient(points, axis=1), 0.06)),
+        1.5 * raised * _measure_oscillation(points),
         2 * raised * _saturate(positions - positions.mean(axis=1, keepdims=True), 0.2),
         raised.prod(axis=2, keepdims=True) * flatten_points(_saturate(points - other_palms, 0.3)),
     ]
@@ -92,6 +107,7 @@ def compute_geometric_features(batch: Trajectory) -> Array:
         raised * _saturate(fingertips - batch.nose[:, :, None], 0.4),
         0.6 * raised * _saturate(np.gradient(fingertips, axis=1), 0.05),
         raised * (positions - positions.mean(axis=1, keepdims=True)),
+        1.5 * raised * _measure_oscillation(_get_tracked_points(batch)),
         0.7 * both_raised * _saturate(positions - positions[:, :, ::-1], 0.4),
     ]
     return flatten_points(np.concatenate(features, axis=-1, dtype=np.float32) * _HAND_WEIGHTS)

@@ -1,8 +1,10 @@
 """Embedded examples of signs, and the search for the nearest ones."""
 
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
+from typing import NamedTuple
 
 import numpy as np
 
@@ -26,6 +28,16 @@ _MIRROR_PENALTY = 0.3
 _SHORTLIST_SIZE = 96
 _NEIGHBOR_COUNT = 30
 _HUBNESS_WEIGHT = 0.5
+_POOLED_EXAMPLE_COUNT = 3
+_POOLING_WEIGHT = 0.6
+_MAX_POOLED_GAP = 0.2
+
+
+class Match(NamedTuple):
+    distance: float
+    sign_id: str
+    offset: float
+    """The part of `distance` that is the nearest example's offset."""
 
 
 @dataclass(frozen=True)
@@ -46,6 +58,10 @@ class ExampleIndex:
     def _summary_norms(self) -> Array:
         return (self.summaries * self.summaries).sum(axis=1)
 
+    @cached_property
+    def _example_counts(self) -> Counter[str]:
+        return Counter(self.sign_ids.tolist())
+
     def select(self, index: Array) -> "ExampleIndex":
         return ExampleIndex(
             self.sign_ids[index],
@@ -63,6 +79,8 @@ class ExampleIndex:
 
     def search(self, query: Embeddings) -> tuple[Array, Array]:
         """Return example indices and their distances to a query from `embed_query`."""
+        if len(self.sign_ids) == 0:
+            return np.zeros(0, int), np.zeros(0)
         indices = self.find_shortlist(query)
         distances = measure_distances(query, self.embeddings.select(indices))
         nearest = distances.min(axis=0)
@@ -70,6 +88,25 @@ class ExampleIndex:
         is_directional = np.isin(self.sign_ids[indices], MIRROR_PAIR_SIGN_IDS)
         penalties = is_directional * _MIRROR_PENALTY * (same_direction - nearest)
         return indices, nearest + penalties + self.offsets[indices]
+
+    def match_signs(self, query: Embeddings) -> list[Match]:
+        """Return a match per shortlisted sign, which is nearer if several of its examples agree."""
+        indices, distances = self.search(query)
+        distances_by_sign: dict[str, list[float]] = defaultdict(list)
+        offsets: dict[str, float] = {}
+        for row in np.argsort(distances):
+            sign_id = str(self.sign_ids[indices[row]])
+            distances_by_sign[sign_id].append(float(distances[row]))
+            offsets.setdefault(sign_id, float(self.offsets[indices[row]]))
+        matches = []
+        for sign_id, (nearest, *others) in distances_by_sign.items():
+            count = min(self._example_counts[sign_id], _POOLED_EXAMPLE_COUNT)
+            # The cap keeps a regional variant from being outvoted by the sign's other examples.
+            gaps = [min(other - nearest, _MAX_POOLED_GAP) for other in others[: count - 1]]
+            total_gap = sum(gaps) + (count - 1 - len(gaps)) * _MAX_POOLED_GAP
+            distance = nearest + _POOLING_WEIGHT * total_gap / count
+            matches.append(Match(distance, sign_id, offsets[sign_id]))
+        return matches
 
 
 def embed_query(encoder: Encoder, sign: Trajectory) -> Embeddings:
@@ -108,17 +145,15 @@ def build_index(
 def _measure_offset(example: Embeddings, sign_id: str, cohort: ExampleIndex) -> float:
     indices = cohort.find_shortlist(example)
     indices = indices[cohort.sign_ids[indices] != sign_id]
+    if len(indices) == 0:
+        return 0.0
     distances = measure_distances(example, cohort.embeddings.select(indices))[0]
     return -_HUBNESS_WEIGHT * float(np.sort(distances)[:_NEIGHBOR_COUNT].mean())
 
 
-def find_nearest_signs(indexes: Sequence[ExampleIndex], query: Embeddings) -> dict[str, float]:
-    """Return the distance to the nearest example of each shortlisted sign, nearest first."""
-    matches: list[tuple[float, str]] = []
-    for index in indexes:
-        indices, distances = index.search(query)
-        matches.extend(zip(distances.tolist(), index.sign_ids[indices].tolist(), strict=True))
-    distances_by_sign: dict[str, float] = {}
-    for distance, sign_id in sorted(matches):
-        distances_by_sign.setdefault(sign_id, distance)
-    return distances_by_sign
+def find_nearest_signs(indexes: Sequence[ExampleIndex], query: Embeddings) -> list[Match]:
+    """Return one match per shortlisted sign, nearest first."""
+    matches: dict[str, Match] = {}
+    for match in sorted(match for index in indexes for match in index.match_signs(query)):
+        matches.setdefault(match.sign_id, match)
+    return list(matches.values())

@@ -3,8 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-import numpy as np
-
 from anamel.recognition.landmarks import Array
 from anamel.recognition.matching.confidence import compute_confidences
 from anamel.recognition.matching.encoder import Encoder
@@ -30,8 +28,5 @@ class SignMatcher:
 
     def rank_signs(self, sign: Trajectory) -> dict[str, float]:
         """Return the confidence of each shortlisted sign id, best first."""
-        distances = find_nearest_signs(self.indexes, embed_query(self.encoder, sign))
-        confidences = compute_confidences(
-            np.array(list(distances.values())), self.confidence_coefficients
-        )
-        return dict(zip(distances, confidences.tolist(), strict=True))
+        matches = find_nearest_signs(self.indexes, embed_query(self.encoder, sign))
+        return compute_confidences(matches, self.confidence_coefficients)

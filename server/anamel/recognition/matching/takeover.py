@@ -4,7 +4,6 @@ from collections import Counter
 
 import numpy as np
 
-from anamel.recognition.matching.encoder import Embeddings
 from anamel.recognition.matching.index import ExampleIndex, embed_query, find_nearest_signs
 from anamel.recognition.matching.matcher import SignMatcher
 from anamel.recognition.matching.trajectory import Trajectory
@@ -29,7 +28,7 @@ def count_displaced_examples(matcher: SignMatcher, sign_id: str, sign: Trajector
             owner_id = str(index.sign_ids[row])
             if owner_id != sign_id and _is_displaced(matcher, index, row, new_index):
                 counts[owner_id] += 1
-    best_id, confidence = next(iter(matcher.rank_signs(sign).items()))
+    best_id, confidence = next(iter(matcher.rank_signs(sign).items()), (sign_id, 0.0))
     if best_id != sign_id and confidence >= CONFIDENCE_THRESHOLD:
         counts[best_id] = max(counts[best_id], 1)
     return counts
@@ -39,10 +38,11 @@ def _is_displaced(
     matcher: SignMatcher, index: ExampleIndex, row: int, new_index: ExampleIndex
 ) -> bool:
     # A stored example has no mirrored embedding, so it stands for both halves of the query.
-    query: Embeddings = index.embeddings.select(np.array([row, row]))
+    query = index.embeddings.select(np.array([row, row]))
     rows = index.find_shortlist(query)
     others = [other for other in matcher.indexes if other is not index]
-    before = find_nearest_signs([*others, index.select(rows[rows != row])], query)
-    best_id, best_distance = next(iter(before.items()))
+    matches = find_nearest_signs([*others, index.select(rows[rows != row])], query)
     _, (new_distance,) = new_index.search(query)
-    return bool(best_id == index.sign_ids[row] and new_distance < best_distance)
+    return bool(
+        matches and matches[0].sign_id == index.sign_ids[row] and new_distance < matches[0].distance
+    )

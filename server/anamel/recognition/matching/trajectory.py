@@ -7,6 +7,7 @@ from dataclasses import dataclass, fields, replace
 
 import numpy as np
 
+from anamel.recognition.handshape import MIRROR_X
 from anamel.recognition.landmarks import (
     INDEX_KNUCKLES,
     MIN_VISIBILITY,
@@ -27,7 +28,9 @@ MAX_SIGNING_DEPTH = 1.1
 # Frames more than this far below the sign's highest point only lead to or from the rest position.
 _MAX_DESCENT = 0.6
 _MIN_TRIM_DEPTH = 0.75
-_FLIP_X = np.array([-1, 1, 1], np.float32)
+_MAX_REST_FRAME_COUNT = 6
+_STILL_STEP, _FAST_STEP = 0.02, 0.08
+_MAX_STILL_STEP_COUNT = 12
 
 
 @dataclass(frozen=True)
@@ -55,11 +58,11 @@ class Trajectory:
     def mirror(self) -> "Trajectory":
         return replace(
             self,
-            positions=self.positions[..., ::-1, :] * _FLIP_X[:2],
-            shapes=self.shapes[..., ::-1, :, :] * _FLIP_X,
-            world_shapes=self.world_shapes[..., ::-1, :, :] * _FLIP_X,
+            positions=self.positions[..., ::-1, :] * MIRROR_X[:2],
+            shapes=self.shapes[..., ::-1, :, :] * MIRROR_X,
+            world_shapes=self.world_shapes[..., ::-1, :, :] * MIRROR_X,
             scores=self.scores[..., ::-1],
-            nose=self.nose * _FLIP_X[:2],
+            nose=self.nose * MIRROR_X[:2],
         )
 
 
@@ -118,14 +121,18 @@ def build_trajectory(sequence: LandmarkSequence) -> Trajectory | None:
 def find_active_span(trajectory: Trajectory) -> slice | None:
     """Return the frames between raising and lowering the hands, or None if they stay at rest."""
     depths = trajectory.positions[..., 1].min(axis=-1)
-    max_depth = np.clip(depths.min() + _MAX_DESCENT, _MIN_TRIM_DEPTH, MAX_SIGNING_DEPTH)
-    active_indices = np.flatnonzero(depths < max_depth)
-    if len(active_indices) == 0:
+    raised_indices = np.flatnonzero(depths < MAX_SIGNING_DEPTH)
+    if len(raised_indices) == 0:
         return None
+    # A recording may also show the hand reaching for the phone, apart from the sign.
+    gaps = np.flatnonzero(np.diff(raised_indices) > _MAX_REST_FRAME_COUNT)
+    indices = max(np.split(raised_indices, gaps + 1), key=len)
+    max_depth = max(depths[indices].min() + _MAX_DESCENT, _MIN_TRIM_DEPTH)
+    active_indices = indices[depths[indices] < max_depth]
     return slice(active_indices[0], active_indices[-1] + 1)
 
 
-def measure_step_motion(trajectory: Trajectory) -> Array:
+def _measure_step_motion(trajectory: Trajectory) -> Array:
     """Return how far the faster hand's points move between consecutive steps."""
     points = trajectory.positions[..., None, :] + trajectory.shapes[..., :2]
     distances = np.linalg.norm(np.diff(points, axis=0), axis=-1).mean(axis=-1)
@@ -141,7 +148,9 @@ def resample_trajectory(trajectory: Trajectory, progress: Array | None = None) -
     """Return `STEP_COUNT` steps at `progress` (0 to 1), giving holds fewer steps than movement."""
     if progress is None:
         progress = np.linspace(0, 1, STEP_COUNT)
-    increments = np.clip(measure_step_motion(trajectory), 0.02, 0.08)
+    increments = np.clip(_measure_step_motion(trajectory), _STILL_STEP, _FAST_STEP)
+    is_still = increments <= _STILL_STEP
+    increments[is_still] *= _MAX_STILL_STEP_COUNT / max(is_still.sum(), _MAX_STILL_STEP_COUNT)
     path_lengths = np.append(0, np.cumsum(increments))
     return Trajectory(
         *(

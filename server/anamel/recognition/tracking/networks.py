@@ -29,7 +29,8 @@ class Network:
         except Empty:
             interpreter = self._create_interpreter()
         try:
-            tensor = np.multiply(image, np.float32((1 - self._input_minimum) / 255))
+            tensor = image.astype(np.float32)
+            tensor *= np.float32((1 - self._input_minimum) / 255)
             if self._input_minimum:
                 tensor += self._input_minimum
             interpreter.set_tensor(interpreter.get_input_details()[0]["index"], tensor[None])

@@ -17,8 +17,9 @@ from anamel.recognition.matching.trajectory import (
     resample_trajectory,
 )
 
-_CAMERA_ROTATION_RADIANS = np.array([0.24, 0.4, 0.13], np.float32)
-_WRIST_ROTATION_RADIANS = 0.2
+_CAMERA_ROTATION_RADIANS = np.array([0.2, 0.32, 0.1], np.float32)
+_WRIST_ROTATION_RADIANS = 0.17
+_LANDMARK_NOISE = 0.008
 _TRANSITION_PROBABILITY = 0.3
 _IDLE_HAND_PROBABILITY = 0.15
 
@@ -67,6 +68,31 @@ def vary_timing(sign: Trajectory, other_sign: Trajectory, generator: Generator) 
     return resample_trajectory(sign, (progress - progress[0]) / (progress[-1] - progress[0]))
 
 
+def invent_signs(batch: Trajectory, generator: Generator) -> None:
+    """In place, turn some pairs (row i and row i + half) into signs that do not exist.
+
+    Both takes get the same change of direction, handshape or palm orientation. This multiplies the
+    vocabulary while keeping the real differences between two signers.
+    """
+    half = len(batch.positions) // 2
+
+    def choose_pairs(probability: float) -> Array:
+        rows = np.flatnonzero(generator.random(half) < probability)
+        return np.stack([rows, rows + half])
+
+    rows = choose_pairs(0.2)
+    for array in batch.get_arrays():
+        array[rows] = array[rows][:, :, ::-1]
+    rows = choose_pairs(0.3)
+    donors = rows // half * half + (rows + 1) % half
+    for array in (batch.shapes, batch.world_shapes, batch.scores):
+        array[rows, :, 1] = array[donors, :, 1]
+    rows = choose_pairs(0.3)
+    rotations = create_rotations(generator.normal(0, 0.6, (rows.shape[1], 1, 2, 3)))
+    for array in (batch.shapes, batch.world_shapes):
+        array[rows] = array[rows] @ rotations
+
+
 def vary_geometry(batch: Trajectory, generator: Generator) -> Trajectory:
     """Vary the viewpoint, proportions, size of the movement and idle hand of each sign."""
 
@@ -79,18 +105,20 @@ def vary_geometry(batch: Trajectory, generator: Generator) -> Trajectory:
     )
     proportions = np.exp(0.08 * draw_noise(1, 2, 1, 3))
     is_seen = batch.shapes != 0
-    shapes = (batch.shapes * proportions) @ rotations + 0.005 * draw_noise(1, 2, 21, 3) * is_seen
+    shapes = (batch.shapes * proportions) @ rotations + _LANDMARK_NOISE * draw_noise(
+        1, 2, 21, 3
+    ) * is_seen
     world_shapes = (batch.world_shapes * proportions) @ rotations
-    world_shapes += 0.002 * draw_noise(1, 2, 21, 3) * is_seen
+    world_shapes += 0.4 * _LANDMARK_NOISE * draw_noise(1, 2, 21, 3) * is_seen
 
     raised = get_raised_weights(batch.positions)[..., None]
     total_weight = raised.sum(axis=(1, 2), keepdims=True) + 1e-3
     center = (batch.positions * raised).sum(axis=(1, 2), keepdims=True) / total_weight
     # Signers agree on a location more closely near the face than in front of the chest.
     face_offset = center - batch.nose.mean(axis=1)[:, None, None]
-    spread = 0.12 * np.clip(np.linalg.norm(face_offset, axis=-1, keepdims=True), 0.4, 1.2)
-    distortion = np.eye(2) + draw_noise(1, 2, 2) * [[0.17, 0.08], [0.08, 0.17]]
-    shift = spread * draw_noise(1, 1, 2) + 0.03 * draw_noise(1, 2, 2)
+    spread = 0.085 * np.clip(np.linalg.norm(face_offset, axis=-1, keepdims=True), 0.4, 1.2)
+    distortion = np.eye(2) + draw_noise(1, 2, 2) * [[0.12, 0.06], [0.06, 0.12]]
+    shift = spread * draw_noise(1, 1, 2) + 0.02 * draw_noise(1, 2, 2)
     body_scale = np.exp(0.07 * draw_noise(1, 1, 2))
     moved = ((batch.positions - center) @ distortion + center + shift) * body_scale
     positions = (batch.positions + (moved - batch.positions) * raised).astype(np.float32)

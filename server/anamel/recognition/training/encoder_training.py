@@ -9,7 +9,9 @@ import jax
 import jax.numpy as jnp
 import numpy as np
 from numpy.random import Generator
+from scipy.spatial.distance import cdist
 
+from anamel.recognition.landmarks import Array
 from anamel.recognition.layers import Dropout, Parameters
 from anamel.recognition.matching.encoder import (
     EMBEDDING_SIZE,
@@ -29,15 +31,16 @@ from anamel.recognition.matching.trajectory import (
     resample_trajectory,
     stack_trajectories,
 )
-from anamel.recognition.training.augmentation import vary_geometry, vary_timing
+from anamel.recognition.training.augmentation import invent_signs, vary_geometry, vary_timing
 from anamel.recognition.training.optimizer import initialize_layers, minimize_loss
 
 _SIGNS_PER_BATCH = 64
 _VARIANTS_PER_CLIP = 12
 _MULTI_SIGNER_WEIGHT = 3.0
-_HANDSHAPE_SWAP_PROBABILITY = 0.3
-_LOGIT_SCALE = 12.0
-_DROPOUT_RATE = 0.15
+_LOOK_ALIKE_SHARE = 0.5
+_LOOK_ALIKE_COUNT = 6
+_LOGIT_SCALE = 22.0
+_DROPOUT_RATE = 0.1
 
 
 @dataclass(frozen=True)
@@ -73,21 +76,34 @@ class _PairSampler:
         self._rows_by_sign = [list(rows_by_signer.values()) for rows_by_signer in rows.values()]
         weights = np.array([_MULTI_SIGNER_WEIGHT if len(sign) > 1 else 1 for sign in rows.values()])
         self._probabilities = weights / weights.sum()
+        self._look_alikes = self._find_look_alikes()
 
     def sample_batch(self) -> EncoderInputs:
         generator = self._generator
         sign_count = min(_SIGNS_PER_BATCH, len(self._rows_by_sign))
-        signs = generator.choice(len(self._rows_by_sign), sign_count, False, self._probabilities)
+        signs = self._sample_signs(sign_count)
         rows = np.array([self._sample_pair(self._rows_by_sign[sign]) for sign in signs]).T.ravel()
         batch = self._variants.select(
             rows * _VARIANTS_PER_CLIP + generator.integers(_VARIANTS_PER_CLIP, size=len(rows))
         )
-        # Giving a pair its neighbour's handshape invents a sign that differs in one respect only.
-        swapped = np.flatnonzero(generator.random(sign_count) < _HANDSHAPE_SWAP_PROBABILITY)
-        for half in (0, sign_count):
-            for array in (batch.shapes, batch.world_shapes, batch.scores):
-                array[half + swapped, :, 1] = array[half + (swapped + 1) % sign_count, :, 1]
+        invent_signs(batch, generator)
         return compute_encoder_inputs(vary_geometry(batch, generator))
+
+    def _sample_signs(self, count: int) -> Array:
+        """Draw half of the signs at random, and the others among their look-alikes."""
+        generator = self._generator
+        sign_count = len(self._rows_by_sign)
+        drawn = generator.choice(sign_count, count, False, self._probabilities)
+        anchors = drawn[: round(count * _LOOK_ALIKE_SHARE)]
+        ranks = generator.integers(self._look_alikes.shape[1], size=len(anchors))
+        ordered = dict.fromkeys([*anchors, *self._look_alikes[anchors, ranks], *drawn])
+        return generator.permutation(list(ordered)[:count])
+
+    def _find_look_alikes(self) -> Array:
+        first_rows = np.array([rows_by_signer[0][0] for rows_by_signer in self._rows_by_sign])
+        batch = self._variants.select(first_rows * _VARIANTS_PER_CLIP)
+        means = compute_geometric_features(batch).mean(axis=1)
+        return np.argsort(cdist(means, means), axis=1)[:, 1 : 1 + _LOOK_ALIKE_COUNT]
 
     def _sample_pair(self, rows_by_signer: list[list[int]]) -> list[int]:
         first = self._generator.integers(len(rows_by_signer))
@@ -119,14 +135,12 @@ def _train_network(sampler: _PairSampler, step_count: int, generator: Generator)
             "hand_output": (128, 64),
             "movement": (inputs.movement.shape[-1], 64),
             "step": (192, 192),
-            "context": (3 * 192, 192),
             "output": (192, 1 + EMBEDDING_SIZE),
             "skip": (192, EMBEDDING_SIZE),
         },
         generator,
     )
-    for name in ("context.weight", "output.weight"):
-        parameters[name] *= 0.3
+    parameters["output.weight"] *= 0.3
     return minimize_loss(
         _compute_contrastive_loss,
         parameters,
@@ -148,8 +162,7 @@ def _fit_projection(clips: Sequence[TrainingClip]) -> Parameters:
     return {"projection.weight": weight, "projection.bias": -features.mean(axis=0) @ weight}
 
 
-def train_encoder(clips: Sequence[TrainingClip], network_count: int, step_count: int) -> Encoder:
+def train_encoder(clips: Sequence[TrainingClip], step_count: int) -> Encoder:
     generator = np.random.default_rng(0)
     sampler = _PairSampler(clips, generator)
-    networks = [_train_network(sampler, step_count, generator) for _ in range(network_count)]
-    return Encoder(networks, _fit_projection(clips))
+    return Encoder(_train_network(sampler, step_count, generator), _fit_projection(clips))

@@ -26,7 +26,7 @@ from anamel.recognition.training.letter_training import (
     convert_photo_hands,
     train_letter_classifier,
 )
-from anamel.recognition.training.matcher_training import train_matcher
+from anamel.recognition.training.matcher_training import create_empty_matcher, train_matcher
 from anamel.recognition.vocabulary import get_alphabet
 
 # Kept out of the committed model, so that end-to-end tests can play clips it has never seen.
@@ -35,8 +35,10 @@ HELD_OUT_CLIP_NAMES = (
     "0272_01_3.mp4",
     "0289_01_1.mp4",
     "0293_01_1.mp4",
-    "0294_02_2.mp4",
+    "0250_02_2.mp4",
 )
+# The only clips of "mattress" (the signer stands up) and "suitcase" (the hand is out of view).
+_UNUSABLE_CLIP_NAMES = ("0307_02_1.mp4", "0353_02_1.mp4")
 TRAINING_VIEWS = (View.ORIGINAL, View.MIRRORED, View.CLOSE_PORTRAIT)
 
 
@@ -51,7 +53,7 @@ def load_training_clips(clips: Sequence[KarslClip], job_count: int) -> list[Trai
             for view, sign in zip(TRAINING_VIEWS, map(extract_sign, sequences), strict=True)
             if sign
         ]
-        if signs:
+        if signs and clip.path.name not in _UNUSABLE_CLIP_NAMES:
             training_clips.append(TrainingClip(clip.sign_id, clip.signer_id, signs))
     return training_clips
 
@@ -73,6 +75,7 @@ def load_letter_frames(clips: Sequence[KarslClip], job_count: int) -> LetterSamp
 
 def _create_animations(clips: Sequence[KarslClip], job_count: int) -> dict[str, Animation]:
     templates_by_sign: dict[str, list[Template]] = defaultdict(list)
+    clips = [clip for clip in clips if clip.path.name not in _UNUSABLE_CLIP_NAMES]
     paths = [clip.path for clip in clips]
     for view in (View.ORIGINAL, View.CLOSE_PORTRAIT):
         animated_ids = set(templates_by_sign)
@@ -97,13 +100,17 @@ def _measure_tracking_quality(template: Template) -> float:
 def train_model_files(
     dataset_directory: Path, dataset_names: Collection[str], output_directory: Path, job_count: int
 ) -> None:
-    all_clips = read_karsl_clips(dataset_directory)
-    clips = [clip for clip in all_clips if clip.path.name not in HELD_OUT_CLIP_NAMES]
-    photos = None
+    photos = clip_frames = None
+    matcher, animations = create_empty_matcher(), {}
     if "arsl21l" in dataset_names:
         photos = convert_photo_hands(read_arsl21l_hands(dataset_directory))
-    matcher = train_matcher(load_training_clips(clips, job_count))
-    letter_classifier = train_letter_classifier(photos, load_letter_frames(clips, job_count))
+    if "karsl" in dataset_names:
+        all_clips = read_karsl_clips(dataset_directory)
+        clips = [clip for clip in all_clips if clip.path.name not in HELD_OUT_CLIP_NAMES]
+        matcher = train_matcher(load_training_clips(clips, job_count))
+        clip_frames = load_letter_frames(clips, job_count)
+        animations = _create_animations(clips, job_count)
+    letter_classifier = train_letter_classifier(photos, clip_frames)
     output_directory.mkdir(parents=True, exist_ok=True)
     write_model_file(output_directory / MODEL_PATH.name, matcher, letter_classifier)
-    write_animations(output_directory / ANIMATIONS_PATH.name, _create_animations(clips, job_count))
+    write_animations(output_directory / ANIMATIONS_PATH.name, animations)
