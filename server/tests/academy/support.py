@@ -1,6 +1,9 @@
 """Steps that the academy's tests share."""
 
+from anamel.core.transactions import commit
 from anamel.features.media.models import MediaKind
+from anamel.features.providers.models import ProviderStatus
+from anamel.features.providers.profiles import get_provider
 from tests.academy.factories import VideoRowFactory
 from tests.payments.support import pay
 
@@ -40,3 +43,8 @@ def buy_course(client, course):
 def submit_clip(client, user, lesson, video=None):
     video = video or VideoRowFactory(owner_id=user.id, kind=MediaKind.SUBMISSION)
     return client.post("/submissions", json={"lessonId": str(lesson.id), "videoId": str(video.id)})
+
+
+def suspend_teacher(course):
+    get_provider(course.teacher_id).status = ProviderStatus.SUSPENDED
+    commit()

@@ -5,7 +5,7 @@ import pytest
 from anamel.core.transactions import commit
 from anamel.features.moderation.operations import block_user
 from tests.academy.factories import EnrollmentFactory
-from tests.academy.support import list_notification_types
+from tests.academy.support import list_notification_types, suspend_teacher
 from tests.support.factories import UserFactory
 
 
@@ -108,3 +108,9 @@ def test_blocked_learner_cannot_write(learner_socket, user, course, enrollment):
     commit()
 
     assert send_message(learner_socket, enrollment)["error"]["code"] == "peer_blocked"
+
+
+def test_suspended_teacher_cannot_write(teacher_socket, course, enrollment):
+    suspend_teacher(course)
+
+    assert send_message(teacher_socket, enrollment)["error"]["code"] == "provider_not_approved"

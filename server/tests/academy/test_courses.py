@@ -1,8 +1,6 @@
-from anamel.core.transactions import commit
 from anamel.features.courses.models import CourseLevel
-from anamel.features.providers.models import ProviderStatus
-from anamel.features.providers.profiles import get_provider
 from tests.academy.factories import CourseFactory, EnrollmentFactory, LessonFactory
+from tests.academy.support import suspend_teacher
 
 
 def list_titles(client, query=""):
@@ -24,8 +22,7 @@ def test_draft_is_hidden(client):
 
 
 def test_suspended_teachers_course_is_not_listed(client, course):
-    get_provider(course.teacher_id).status = ProviderStatus.SUSPENDED
-    commit()
+    suspend_teacher(course)
 
     assert list_titles(client) == []
 

@@ -8,7 +8,7 @@ import time_machine
 from anamel.core.clock import get_current_time
 from anamel.features.live_lessons.tasks import send_live_lesson_reminders
 from tests.academy.factories import EnrollmentFactory, LiveLessonFactory
-from tests.academy.support import list_certificates, list_notification_types
+from tests.academy.support import list_certificates, list_notification_types, suspend_teacher
 
 pytestmark = pytest.mark.usefixtures("enrollment")
 
@@ -179,3 +179,9 @@ def test_deleted_lesson_notifies_its_seat_holders(client, teacher_client, course
     teacher_client.delete(f"/teacher/courses/{course.id}/items/{lesson.id}")
 
     assert list_notification_types(client) == ["live_lesson_cancelled"]
+
+
+def test_suspended_teacher_cannot_open_the_room(teacher_client, course, path):
+    suspend_teacher(course)
+
+    assert teacher_client.get(f"{path}/room").status_code == 403

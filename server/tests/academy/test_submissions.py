@@ -3,7 +3,7 @@ import pytest
 from anamel.core.database import db
 from anamel.features.media.models import Media, MediaKind
 from tests.academy.factories import EnrollmentFactory, VideoRowFactory
-from tests.academy.support import list_notification_types, submit_clip
+from tests.academy.support import list_notification_types, submit_clip, suspend_teacher
 
 
 @pytest.fixture
@@ -94,3 +94,9 @@ def test_queue_has_a_constant_query_count(
         submit_clip(create_client(enrollment.user), enrollment.user, lesson)
 
     assert count_queries(lambda: list_queue_ids(teacher_client)) == expected_count
+
+
+def test_suspended_teacher_cannot_open_a_submission(teacher_client, course, submission):
+    suspend_teacher(course)
+
+    assert teacher_client.get(f"/submissions/{submission['id']}").status_code == 403

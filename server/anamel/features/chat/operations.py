@@ -19,6 +19,7 @@ from anamel.core.transactions import acquire_transaction_lock
 from anamel.features.accounts.models import User
 from anamel.features.chat.models import ChatMessage, ChatThread
 from anamel.features.chat.schemas import ChatMessageSchema
+from anamel.features.courses.access import require_teacher
 from anamel.features.enrollments.models import Enrollment
 from anamel.features.moderation.operations import is_blocked
 from anamel.features.notifications.operations import (
@@ -110,6 +111,8 @@ def send_message(
         if (message.sender_id, message.thread_id) != (sender.id, thread_id):
             raise ConflictError("invalid_input", f"id {message_id} belongs to another message")
         return message
+    if sender.id != enrollment.user_id:
+        require_teacher(sender)
     if is_blocked(sender.id, recipient.id):
         raise ForbiddenError(f"A block exists in thread {thread_id}", "peer_blocked")
     if not limiter.limiter.hit(MESSAGE_RATE_LIMIT, "chat", str(sender.id)):

@@ -10,6 +10,7 @@ from anamel.core.database import db
 from anamel.core.errors import ConflictError, ForbiddenError
 from anamel.core.realtime import ServerEvent
 from anamel.features.accounts.models import User
+from anamel.features.courses.access import require_teacher
 from anamel.features.courses.models import Lesson
 from anamel.features.enrollments.access import get_lesson
 from anamel.features.live_lessons.models import LiveSeat
@@ -32,6 +33,7 @@ def _list_peers(user: User, lesson: Lesson) -> Sequence[User]:
         .order_by(User.name, User.id)
     ).all()
     if user.id == teacher.id:
+        require_teacher(user)
         return seat_holders
     if user not in seat_holders:
         raise ForbiddenError(f"The user has no seat in lesson {lesson.id}", "live_seat_required")

@@ -8,6 +8,7 @@ from anamel.core.database import db
 from anamel.core.errors import ApiError, ForbiddenError, NotFoundError
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
+from anamel.features.courses.access import require_teacher
 from anamel.features.enrollments.access import get_lesson, require_enrollment
 from anamel.features.media.deletion import delete_media
 from anamel.features.media.models import MediaKind
@@ -72,6 +73,8 @@ def get_submission(user: User, submission_id: uuid.UUID) -> Submission:
     submission = db.session.get(Submission, submission_id)
     if submission is None or user.id not in (submission.enrollment.user_id, submission.teacher_id):
         raise NotFoundError("Submission", submission_id)
+    if user.id == submission.teacher_id:
+        require_teacher(user)
     return submission
 
 
