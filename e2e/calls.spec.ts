@@ -5,6 +5,7 @@ import {
   endCall,
   expectMovingVideo,
   fetchBooking,
+  forceIceRestart,
   launchBrowserForApi,
   openCall,
   openInterpreterList,
@@ -13,6 +14,7 @@ import {
   setElapsedTime,
   shiftBooking,
   startSecondApi,
+  trackPeerConnections,
 } from './support/calls';
 import { openConsole } from './support/console';
 import { expect, getButton, openApp, test } from './support/fixtures';
@@ -62,10 +64,8 @@ test('two browsers on different API processes see each other, end early and leav
 }) => {
   test.slow();
   provider = createProvider({ name: 'ريم الكعبي' });
-  const [secondApi] = await Promise.all([
-    startSecondApi(),
-    waitForStreamServer(),
-  ]);
+  await waitForStreamServer();
+  let secondApi = await startSecondApi();
   const providerBrowser = await launchBrowserForApi(secondApi.port);
   const adminPage = await openConsole(browser);
   try {
@@ -84,9 +84,21 @@ test('two browsers on different API processes see each other, end early and leav
       }
     });
 
-    await test.step('typed text arrives', async () => {
-      await sendCallText(providerPage, t, 'متى بدأ الألم؟');
-      await expect(page.getByText('متى بدأ الألم؟')).toBeVisible();
+    await test.step("a restart of the interpreter's API process loses neither video nor text", async () => {
+      const fetchHealth = (url) =>
+        fetch(url).then(
+          () => 'reachable',
+          () => 'unreachable',
+        );
+      secondApi.stop();
+      await expect
+        .poll(() => providerPage.evaluate(fetchHealth, `${urls.api}/health`))
+        .toBe('unreachable');
+      await sendCallText(page, t, 'الألم منذ يومين');
+      await expectMovingVideo(providerPage);
+
+      secondApi = await startSecondApi(secondApi.port);
+      await expect(providerPage.getByText('الألم منذ يومين')).toBeVisible();
     });
 
     await test.step('an end at 4:10 of 15 minutes refunds 10.00', async () => {
@@ -124,18 +136,6 @@ test('two browsers on different API processes see each other, end early and leav
       const signedOut = await fetch(urls.console + path);
       expect(signedOut.url).toBe(`${urls.console}/sign-in`);
     });
-
-    await test.step("the interpreter's browser used only the second process", async () => {
-      secondApi.stop();
-      const fetchHealth = (url) =>
-        fetch(url).then(
-          () => 'reachable',
-          () => 'unreachable',
-        );
-      await expect
-        .poll(() => providerPage.evaluate(fetchHealth, `${urls.api}/health`))
-        .toBe('unreachable');
-    });
   } finally {
     secondApi.stop();
     await providerBrowser.close();
@@ -143,7 +143,7 @@ test('two browsers on different API processes see each other, end early and leav
   }
 });
 
-test('an appointment is joined, survives an app restart and is extended', async ({
+test('an appointment is joined, survives an ICE restart and an app restart, and is extended', async ({
   page,
   browser,
   t,
@@ -155,11 +155,15 @@ test('an appointment is joined, survives an app restart and is extended', async 
   });
   shiftBooking(id, (Date.parse(startAt) - Date.now()) / 1000);
   const providerPage = await openProviderApp(browser, provider);
+  await trackPeerConnections(page);
   await openApp(page, account);
   for (const sidePage of [page, providerPage]) {
     await openCall(sidePage, id);
     await getButton(sidePage, t('preCall.join')).click();
   }
+  await expectMovingVideo(page);
+
+  await forceIceRestart(page);
   await expectMovingVideo(page);
 
   await providerPage.reload();

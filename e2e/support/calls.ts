@@ -15,13 +15,17 @@ import { expect, getButton, openApp } from './fixtures';
 import { payWithCard } from './payments';
 import { runServerModule, stack } from './stack';
 
-/** Starts another API process on the same database and Redis. Returns `{ port, url, stop }`. */
-export async function startSecondApi() {
+async function findFreePort() {
   const server = createServer().listen(0, LOOPBACK);
   await once(server, 'listening');
   const { port } = server.address();
   await once(server.close(), 'close');
+  return port;
+}
 
+/** Starts another API process on the same database and Redis. Returns `{ port, url, stop }`. */
+export async function startSecondApi(previousPort = undefined) {
+  const port = previousPort ?? (await findFreePort());
   const options = `--log-level warning --graceful-timeout 1 --no-control-socket --worker-class gevent --bind ${LOOPBACK}:${port}`;
   const api = spawn(
     getServerExecutable('gunicorn'),
@@ -132,4 +136,43 @@ export async function openCall(page, bookingId) {
     (data) => window.fakeLocalNotifications.pressNotification({ id: '', data }),
     { notificationId: bookingId, link },
   );
+}
+
+/** Lists the page's peer connections in `window.peerConnections`. Call it before `openApp`. */
+export function trackPeerConnections(page) {
+  return page.addInitScript(() => {
+    window.peerConnections = [];
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration) {
+        super(configuration);
+        window.peerConnections.push(this);
+      }
+    };
+  });
+}
+
+/** Reports a failure of the newest connection, and waits until both sides have new ICE credentials. */
+export async function forceIceRestart(page) {
+  const readCredentials = () =>
+    page.evaluate(
+      () =>
+        window.peerConnections
+          .at(-1)
+          .remoteDescription.sdp.match(/ice-ufrag:.*/)[0],
+    );
+  const reportState = (state) =>
+    page.evaluate((value) => {
+      const connection = window.peerConnections.at(-1);
+      Object.defineProperty(connection, 'connectionState', {
+        value,
+        configurable: true,
+      });
+      connection.onconnectionstatechange();
+      delete connection.connectionState;
+    }, state);
+
+  const previousCredentials = await readCredentials();
+  await reportState('failed');
+  await expect.poll(readCredentials).not.toBe(previousCredentials);
+  await reportState('connected');
 }

@@ -24,6 +24,7 @@ import { RING_SECONDS } from './RingCountdown';
 import { useFocusedCallStore } from './focusedCallStore';
 
 const RING_VIBRATION_PATTERN_MS = [0, 800, 600];
+const CALL_ROUTE_NAMES = ['Ring', 'Call'];
 const RING_NOTIFICATION_ID = 'incoming-call';
 
 /** Opens the incoming call, and vibrates until it is unmounted or the ring's time is over. */
@@ -89,7 +90,9 @@ function ReturnBar({ onPress }: { onPress: () => void }) {
 export function ActiveCallOverlay() {
   const navigation = useNavigation();
   const userId = useSessionStore((state) => state.userId);
-  const focusedBookingId = useFocusedCallStore((state) => state.bookingId);
+  const isCallVisible = useFocusedCallStore(
+    (state) => state.bookingId !== null,
+  );
   // The query also runs after each reconnection, which finds a ring that the socket missed.
   const query = useQuery('active-call', fetchActiveCall, {
     isCachedOffline: false,
@@ -112,19 +115,28 @@ export function ActiveCallOverlay() {
   if (!booking || booking.status === 'quoted') {
     return null;
   }
-  const isFocused = booking.id === focusedBookingId;
   const openCall = () => {
-    if (!isFocused) {
-      Keyboard.dismiss();
-      navigation.dispatch(StackActions.push('Call', { bookingId: booking.id }));
-    }
+    const params = { bookingId: booking.id };
+    const openRoute = navigation
+      .getState()
+      ?.routes.find(
+        (route) =>
+          CALL_ROUTE_NAMES.includes(route.name) &&
+          (route.params as typeof params).bookingId === booking.id,
+      );
+    Keyboard.dismiss();
+    navigation.dispatch(
+      openRoute
+        ? StackActions.popTo(openRoute.name, params)
+        : StackActions.push('Call', params),
+    );
   };
   return (
     <>
       {booking.status === 'paid' && booking.provider?.id === userId && (
         <RingAlert key={booking.id} booking={booking} onOpen={openCall} />
       )}
-      {focusedBookingId === null && <ReturnBar onPress={openCall} />}
+      {!isCallVisible && <ReturnBar onPress={openCall} />}
     </>
   );
 }

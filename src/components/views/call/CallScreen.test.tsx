@@ -13,6 +13,10 @@ import { ActiveCallOverlay } from './ActiveCallOverlay';
 import { CallScreen } from './CallScreen';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => {} }));
+// The real timer sets state on every animation frame.
+jest.mock('react-native-countdown-circle-timer', () => ({
+  CountdownCircleTimer: () => null,
+}));
 
 const BOOKING_ID = 'booking-1';
 const OTHER_PARTY = { id: 'other-user', name: 'Noura' };
@@ -24,14 +28,17 @@ let booking;
 
 const getTime = (offsetSeconds = 0) =>
   new Date(Date.now() + offsetSeconds * 1000).toISOString();
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const listSentPayloads = (name) =>
   api.sockets[0].sentEvents
     .filter((event) => event.name === name)
     .map(({ payload }) => payload);
 const receiveEvent = (name, payload) =>
   act(async () => api.sockets[0].receiveEvent(name, payload));
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 function changeBooking(changes) {
   booking = { ...booking, ...changes, serverTime: getTime() };
@@ -65,7 +72,7 @@ async function connectCall({ hasRecordingConsent = false } = {}) {
     },
   }));
   await openRoute('Ring');
-  fireEvent.press(await screen.findByRole('switch'));
+  await press(/^Allow recording/, 'switch');
   await receiveEvent('booking:update', changeBooking({ status: 'confirmed' }));
   await waitFor(() => expect(listSentPayloads('call:signal')).not.toEqual([]));
   await receiveEvent('call:signal', {

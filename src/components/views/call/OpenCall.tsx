@@ -100,10 +100,11 @@ export function OpenCall({
   const isOverdue = remainingMs <= 0;
   const applyDeadline = useEffectEvent(() => {
     const overtimeMs = serverTime - Date.parse(booking.callEndsAt ?? '');
-    emitEvent('call:sync', reference).then(
-      onBookingChange,
-      () => isActive && overtimeMs > OVERTIME_LIMIT_MS && endCall(),
-    );
+    emitEvent('call:sync', reference).then(onBookingChange, () => {
+      if (isActive && overtimeMs > OVERTIME_LIMIT_MS) {
+        void endCall();
+      }
+    });
   });
   useEffect(() => {
     if (!isOverdue) {
