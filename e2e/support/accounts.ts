@@ -31,6 +31,8 @@ export async function callApi(account, method, path, body = undefined) {
   const response = await fetch(urls.api + path, {
     method,
     headers: {
+      // runServerModule blocks the event loop, which then misses the expiry of an idle connection.
+      Connection: 'close',
       ...(account && { Authorization: `Bearer ${account.token}` }),
       ...(body && !isForm && { 'Content-Type': 'application/json' }),
     },
