@@ -5,8 +5,6 @@ from tests.media.factories import create_media
 from tests.signs.factories import AcceptedContributionFactory, CampaignFactory, ContributionFactory
 from tests.support.console import get_notices
 
-pytest_plugins = ["tests.support.console"]
-
 CAMPAIGN_FORM = {
     "title_ar": "حملة <b>الربيع</b>",
     "title_en": "Spring",

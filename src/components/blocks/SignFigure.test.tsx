@@ -21,7 +21,9 @@ async function renderFigure(animations) {
     textEn: 'yes',
     animations,
   }));
-  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
   await renderScreens({ Figure: () => <SignFigure signId="a" /> });
 }
 

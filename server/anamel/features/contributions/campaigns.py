@@ -32,7 +32,7 @@ def count_accepted_clips(campaigns: Iterable[Campaign]) -> dict[uuid.UUID, int]:
         .where(Contribution.status == ContributionStatus.ACCEPTED)
         .group_by(Contribution.campaign_id)
     )
-    return counts | {row[0]: row[1] for row in db.session.execute(statement)}
+    return counts | {row[0]: row[1] for row in db.session.execute(statement) if row[0]}
 
 
 def describe_current_campaign() -> dict[str, object]:

@@ -1,3 +1,5 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
 from anamel.core.schemas import ResponseSchema
@@ -11,7 +13,7 @@ class SignSchema(ResponseSchema):
     category = fields.String(validate=validate.OneOf(CATEGORIES))
 
 
-def _create_points_field() -> fields.List[list[float]]:
+def _create_points_field() -> fields.List[Any]:
     return fields.List(fields.List(fields.Float()))
 
 

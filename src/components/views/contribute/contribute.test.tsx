@@ -56,7 +56,9 @@ describe('campaign banner', () => {
         targetCount: 1000,
       },
     }));
-    jest.useFakeTimers({ doNotFake: ['nextTick'] });
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
     await renderScreens({ CampaignBanner });
     await screen.findByText('640 of 1,000 signs');
   }
