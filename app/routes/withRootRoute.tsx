@@ -1,9 +1,8 @@
-import { type ComponentType, useEffect } from 'react';
+import { type ComponentType, useEffect, useState } from 'react';
 
 import {
   CommonActions,
   useNavigation,
-  useNavigationState,
   useRoute,
 } from '@react-navigation/native';
 
@@ -15,7 +14,16 @@ export function withRootRoute(Screen: ComponentType): ComponentType {
   return function ScreenWithRootRoute() {
     const navigation = useNavigation();
     const { key } = useRoute();
-    const isRoot = useNavigationState((state) => state.routes[0]?.key === key);
+    const [isRoot, setIsRoot] = useState(false);
+
+    // useNavigationState misses the update that follows a change of the navigator's screens.
+    useEffect(
+      () =>
+        navigation.addListener('state', ({ data }) =>
+          setIsRoot(data.state.routes[0]?.key === key),
+        ),
+      [key, navigation],
+    );
 
     useEffect(() => {
       if (isRoot) {

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -44,6 +45,7 @@ export function PhraseBoard({
   const navigation = useNavigation();
   const category = useBoardsStore((state) => state.category);
   const records = usePhrasesStore((state) => state.records);
+  const scrollView = useRef<ScrollView>(null);
   const isSearching = searchText.trim() !== '';
   const customPhrases = records
     .map(({ value }) => value)
@@ -65,8 +67,13 @@ export function PhraseBoard({
       navigation.navigate('PhraseEditor', { initialText: searchText.trim() }),
   };
 
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [category, searchText]);
+
   return (
     <ScrollView
+      ref={scrollView}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ flexGrow: 1, gap: spacing.sm }}

@@ -112,7 +112,7 @@ test('the card shows a common entry in both languages, and an empty list as not 
   });
   await renderEmergency();
 
-  await pressButton('My medical card');
+  await pressButton('Medical card');
 
   expect(screen.getByText('البنسلين')).toBeOnTheScreen();
   expect(screen.getByText('Penicillin')).toBeOnTheScreen();
