@@ -25,30 +25,32 @@ export function SignClipRecorder({
   ...props
 }: SignClipRecorderProps) {
   const { t } = useTranslation();
-  const [refusals, setRefusals] = useState<ClipRefusal[]>([]);
+  const [refusal, setRefusal] = useState<ClipRefusal | null>(null);
+  const [refusalCount, setRefusalCount] = useState(0);
   const [isProcessing, setIsProcessing] = useState(false);
-  const lastRefusal = refusals.at(-1);
 
   async function handleUpload(media: Media): Promise<void> {
     setIsProcessing(true);
-    const refusal = await processClip(media.id).finally(() =>
+    const newRefusal = await processClip(media.id).finally(() =>
       setIsProcessing(false),
     );
-    if (refusal) {
-      setRefusals([...refusals, refusal]);
+    if (newRefusal) {
+      setRefusal(newRefusal);
+      setRefusalCount(refusalCount + 1);
     }
   }
 
   return (
     <>
-      {lastRefusal && !isProcessing && (
-        <Notice tone="danger" message={t(`clipRefusal.${lastRefusal}`)} />
+      {refusal && (
+        <Notice tone="danger" message={t(`clipRefusal.${refusal}`)} />
       )}
       <VideoRecorder
-        key={refusals.length}
+        key={refusalCount}
         {...props}
         maxSeconds={MAX_SIGN_CLIP_SECONDS}
         canPick
+        onCaptured={() => setRefusal(null)}
         onUploaded={handleUpload}
       >
         {isProcessing ? (

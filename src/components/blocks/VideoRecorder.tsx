@@ -28,6 +28,8 @@ interface VideoRecorderProps extends Omit<VideoCaptureProps, 'onCaptured'> {
   isSubmitDisabled?: boolean;
   /** Shown under the clip during review, such as a consent box. */
   children?: ReactNode;
+  /** Called when a clip enters review. */
+  onCaptured?: () => void;
   /** When it rejects, the error is shown and the clip is kept for a retry. */
   onUploaded: (media: Media) => unknown;
 }
@@ -38,6 +40,7 @@ export function VideoRecorder({
   submitLabel,
   isSubmitDisabled,
   children,
+  onCaptured,
   onUploaded,
   ...captureProps
 }: VideoRecorderProps) {
@@ -48,8 +51,13 @@ export function VideoRecorder({
     onUploaded(await upload.uploadFile(clip)),
   );
 
+  function reviewClip(clip: LocalFile): void {
+    setFile(clip);
+    onCaptured?.();
+  }
+
   if (!file) {
-    return <VideoCapture {...captureProps} onCaptured={setFile} />;
+    return <VideoCapture {...captureProps} onCaptured={reviewClip} />;
   }
 
   const { maxSeconds } = captureProps;
