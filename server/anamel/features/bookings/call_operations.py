@@ -45,13 +45,13 @@ def report_connected(user: User, booking_id: uuid.UUID) -> Booking:
     return booking
 
 
-def report_disconnected(user: User, booking_id: uuid.UUID, is_reachable: bool = True) -> Booking:
-    """Start the time to reconnect. `is_reachable` is False if the socket of `user` dropped."""
+def report_disconnected(user: User, booking_id: uuid.UUID) -> Booking:
+    """Stop billing, and start the time in which the call may reconnect."""
     booking = lock_current_booking(user, booking_id)
     if booking.status != BookingStatus.IN_CALL:
         return booking
     if user.id == booking.provider_id:
-        booking.is_provider_reachable = is_reachable
+        booking.is_provider_reachable = True
     if booking.disconnected_at is None:
         booking.disconnected_at = get_current_time()
         set_call_deadline(booking)

@@ -56,13 +56,14 @@ def get_offers(user: User) -> Offers:
         select(func.sum(grant.minutes)).filter_by(user_id=user.id),
         select(func.sum(usage.granted_minutes)).filter_by(user_id=user.id),
     ]
-    is_discount_taken, monthly_used, recorded_used, granted, granted_used = db.session.execute(
+    is_discount_taken, *minute_counts = db.session.execute(
         select(
             exists().where(Booking.user_id == user.id, Booking.holds_discount)
             | exists().where(is_own_record, OfferRecord.is_discount_used),
             *(func.coalesce(statement.scalar_subquery(), 0) for statement in minute_statements),
         )
     ).one()
+    monthly_used, recorded_used, granted, granted_used = minute_counts
     return Offers(
         has_discount=not is_discount_taken,
         monthly_minutes_left=max(0, MONTHLY_EMERGENCY_MINUTES - monthly_used - recorded_used),

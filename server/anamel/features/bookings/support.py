@@ -40,8 +40,8 @@ def _build_search_condition(search_text: str) -> ColumnElement[bool]:
         matches.append(select(Booking.id).filter_by(id=uuid.UUID(search_text)))
     # A receipt number is the first eight digits of its payment's id.
     if re.fullmatch("[0-9a-fA-F]{8}", search_text):
-        bounds = [uuid.UUID(search_text.ljust(32, digit)) for digit in "0f"]
-        matches.append(select(Payment.subject_id).where(Payment.id.between(*bounds)))
+        first_id, last_id = (uuid.UUID(search_text.ljust(32, digit)) for digit in "0f")
+        matches.append(select(Payment.subject_id).where(Payment.id.between(first_id, last_id)))
     return Booking.id.in_(union(*matches))
 
 

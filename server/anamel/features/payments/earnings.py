@@ -127,7 +127,8 @@ def get_balances(provider_ids: list[uuid.UUID]) -> dict[uuid.UUID, Balance]:
         .where(Earning.provider_id.in_(provider_ids), Earning.payout_id.is_(None))
         .group_by(Earning.provider_id)
     )
-    return dict.fromkeys(provider_ids, Balance()) | {row[0]: Balance(*row[1:]) for row in rows}
+    balances = {row[0]: Balance(row[1], row[2], row[3]) for row in rows}
+    return {provider_id: balances.get(provider_id, Balance()) for provider_id in provider_ids}
 
 
 def record_payout(provider_id: uuid.UUID, expected_amount: int, reference: str) -> Payout:

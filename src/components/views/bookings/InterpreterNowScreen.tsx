@@ -15,7 +15,6 @@ import { Screen } from '@/src/components/blocks/Screen';
 import { useOffers } from '@/src/hooks/useOffers';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 
-import { ActiveCallNotice } from './ActiveCallNotice';
 import { CallSheet } from './CallSheet';
 import {
   FilterButton,
@@ -23,6 +22,7 @@ import {
   NoMatches,
   countFilters,
 } from './InterpreterFilters';
+import { UnpaidCallNotice } from './UnpaidCallNotice';
 import { useInterpreters } from './useInterpreters';
 
 export function InterpreterNowScreen() {
@@ -104,7 +104,7 @@ function InterpreterList({ isEmergency }: { isEmergency: boolean }) {
       isScrollable={false}
       headerActions={<FilterButton filters={filters} onChange={setFilters} />}
     >
-      <ActiveCallNotice isHidden={selected !== undefined} />
+      <UnpaidCallNotice isHidden={selected !== undefined} />
       {isEmergency && minutesLeft !== undefined && (
         <Notice
           tone="brand"

@@ -9,8 +9,8 @@ import { Notice } from '@/src/components/atoms/Notice';
 import { useQuery } from '@/src/hooks/useQuery';
 import { useSocketEvent } from '@/src/hooks/useSocketEvent';
 
-/** Leads back to a call that the user left, for example because the app was closed. */
-export function ActiveCallNotice({ isHidden }: { isHidden: boolean }) {
+/** Leads back to a call whose payment was left unfinished, for example because the app was closed. */
+export function UnpaidCallNotice({ isHidden }: { isHidden: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useQuery('bookings/active', fetchActiveCall, {
@@ -18,17 +18,13 @@ export function ActiveCallNotice({ isHidden }: { isHidden: boolean }) {
   });
   useSocketEvent('booking:update', query.refresh);
   const booking = query.data?.booking;
-  if (!booking || isHidden) {
+  if (booking?.status !== 'quoted' || isHidden) {
     return null;
   }
   return (
     <Notice
       icon={Video}
-      message={t(
-        booking.status === 'quoted'
-          ? 'interpreterNow.unpaidCall'
-          : 'interpreterNow.activeCall',
-      )}
+      message={t('interpreterNow.unpaidCall')}
       action={
         <Button
           isCompact
