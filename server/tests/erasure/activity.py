@@ -8,6 +8,7 @@ from anamel.core.transactions import commit
 from anamel.features.admins.operations import add_access_log_entry, create_admin
 from anamel.features.bookings.call_operations import end_call
 from anamel.features.bookings.support import grant_emergency_minutes
+from anamel.features.calls.models import Recording
 from anamel.features.invites.models import InviteRender
 from anamel.features.live_lessons.models import LiveSeat
 from anamel.features.media.models import MediaKind
@@ -76,6 +77,9 @@ def _add_account_rows(user, client):
 
 def _add_sessions(customer, client, provider, time_machine, hours_ahead):
     call = create_connected_call(client, provider, isEmergency=True)
+    for participant in (customer, provider.user):
+        media = create_media(participant, MediaKind.RECORDING)
+        db.session.add(Recording(booking=call, media=media, started_at=get_current_time()))
     time_machine.shift(120)
     run_operation(end_call, customer, call)
     request_quote(client, provider, 15, "remote", get_slot_time(96))

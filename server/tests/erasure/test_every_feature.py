@@ -69,7 +69,7 @@ def test_delete_data_removes_exactly_the_promised_rows_and_files(client, user):
 
 def test_delete_account_leaves_no_id_text_or_file_of_the_user(client, user, run_tasks):
     user_id = user.id
-    files = list_existing_files(Media.owner_id == user_id)
+    files = list_existing_files((Media.owner_id == user_id) | (Media.kind == MediaKind.RECORDING))
 
     client.delete("/me")
     run_tasks()
