@@ -3,6 +3,7 @@ from itertools import pairwise
 from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate
+from marshmallow.types import Validator
 
 from anamel.core.pagination import PageQuerySchema, create_page_schema
 from anamel.core.schemas import RequestSchema, ResponseSchema, TextField
@@ -96,7 +97,10 @@ def _validate_hours_step(minute: int) -> None:
         raise ValidationError(f"Must be a multiple of {HOURS_STEP_MINUTES}.")
 
 
-_MINUTE_VALIDATORS = [validate.Range(min=0, max=MINUTES_PER_DAY), _validate_hours_step]
+_MINUTE_VALIDATORS: list[Validator] = [
+    validate.Range(min=0, max=MINUTES_PER_DAY),
+    _validate_hours_step,
+]
 
 
 class WeeklyIntervalSchema(ResponseSchema):

@@ -33,12 +33,12 @@ const PULSE_HALF_PERIOD_MS = 700;
 /** Pulses the whole screen. Reanimated holds it still when reduced motion is on. */
 function Pulse() {
   const { colors } = useTheme();
-  const opacity = useSharedValue(0);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    const fadeIn = withTiming(1, { duration: PULSE_HALF_PERIOD_MS });
-    opacity.set(withRepeat(fadeIn, -1, true));
+    const fadeOut = withTiming(0, { duration: PULSE_HALF_PERIOD_MS });
+    opacity.set(withRepeat(fadeOut, -1, true));
   }, [opacity]);
 
   return (

@@ -117,7 +117,15 @@ export function LiveCall({
             onConsentChange(false);
           }}
         />
-        <RemoteView name={name} {...state} />
+        <RemoteView
+          name={name}
+          waitingNote={
+            isCaller && booking.mode === 'remote' && !booking.connectedAt
+              ? t('call.waitingNote')
+              : undefined
+          }
+          {...state}
+        />
         <ScrollView
           style={{
             flexGrow: 0,

@@ -12,14 +12,25 @@ import type { CallState } from './CallSession';
 
 interface RemoteViewProps extends Pick<CallState, 'remoteStream'> {
   name: string;
+  /** Shown while the other side has not joined. */
+  waitingNote?: string;
   status: CallState['status'] | 'ending';
 }
 
 /** The other side's whole picture. Nothing is drawn over it while it is live. */
-export function RemoteView({ name, status, remoteStream }: RemoteViewProps) {
+export function RemoteView({
+  name,
+  waitingNote,
+  status,
+  remoteStream,
+}: RemoteViewProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { VideoView } = getDeviceAdapters().webrtc;
+  const notes: Partial<Record<typeof status, string>> = {
+    waiting: waitingNote,
+    reconnecting: t('call.reconnectingNote'),
+  };
   return (
     <Column grow testID="remote-view" style={{ overflow: 'hidden' }}>
       {remoteStream && (
@@ -52,9 +63,9 @@ export function RemoteView({ name, status, remoteStream }: RemoteViewProps) {
               {t(`call.status.${status}`, { name })}
             </Text>
           </Row>
-          {status === 'reconnecting' && (
+          {!!notes[status] && (
             <Text variant="caption" color="onDark" align="center">
-              {t('call.reconnectingNote')}
+              {notes[status]}
             </Text>
           )}
         </Column>
