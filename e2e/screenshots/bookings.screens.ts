@@ -25,6 +25,15 @@ const ADDRESSES = {
   en: 'Rashid Hospital, outpatient building, floor 2',
 };
 
+// The variants share a database, and each one searches for its own provider.
+const FAMILY_NAMES = {
+  'screenshots-ar-light': 'الظاهري',
+  'screenshots-ar-dark': 'الكتبي',
+  'screenshots-en-light': 'المزروعي',
+  'screenshots-en-dark': 'الفلاسي',
+  'screenshots-ar-320': 'القبيسي',
+};
+
 function getText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
@@ -97,7 +106,7 @@ test('book, sessions and payments', async ({
   captureScreen,
 }) => {
   const provider = createProvider({
-    name: `آمنة الظاهري ${Date.now() % 1000}`,
+    name: `آمنة ${FAMILY_NAMES[test.info().project.name]}`,
     start_minute: 9 * 60,
     end_minute: 15 * 60,
   });

@@ -32,6 +32,13 @@ export function isBookingOpen(booking: Booking): boolean {
   return OPEN_STATUSES.includes(booking.status);
 }
 
+/** A booking that cost nothing has no refund to announce. */
+export function getDisplayStatus(booking: Booking): Booking['status'] {
+  return booking.status === 'refunded' && booking.paidAmount === 0
+    ? 'cancelled'
+    : booking.status;
+}
+
 function getPathOptions(bookingId: string) {
   return { params: { path: { booking_id: bookingId } } };
 }

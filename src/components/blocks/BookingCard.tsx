@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Star from 'lucide-react-native/icons/star';
 import Video from 'lucide-react-native/icons/video';
 
-import type { Booking } from '@/src/api/bookings';
+import { type Booking, getDisplayStatus } from '@/src/api/bookings';
 import { Avatar } from '@/src/components/atoms/Avatar';
 import { Badge } from '@/src/components/atoms/Badge';
 import { Button } from '@/src/components/atoms/Button';
@@ -127,7 +127,7 @@ export function BookingCard({ booking, isReadOnly }: BookingCardProps) {
         <Row wrap gap="xs" justify="space-between">
           <Badge
             tone={STATUS_TONES[status]}
-            label={t(`booking.status.${status}`)}
+            label={t(`booking.status.${getDisplayStatus(booking)}`)}
           />
           {renderAction()}
         </Row>

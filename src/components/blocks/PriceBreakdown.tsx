@@ -23,7 +23,12 @@ export function AmountRow({ label, value, color, variant }: AmountRowProps) {
       <Text variant={variant} color={color}>
         {label}
       </Text>
-      <Text variant={variant} color={color} style={{ flexShrink: 0 }}>
+      <Text
+        variant={variant}
+        color={color}
+        align="end"
+        style={{ flexShrink: 0, maxWidth: '70%' }}
+      >
         {value}
       </Text>
     </Row>

@@ -8,7 +8,7 @@ import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-not-done';
 import returnArrow from '@iconify-icons/fluent-emoji-flat/right-arrow-curving-left';
 import videoCamera from '@iconify-icons/fluent-emoji-flat/video-camera';
 
-import type { Booking } from '@/src/api/bookings';
+import { type Booking, getDisplayStatus } from '@/src/api/bookings';
 import { Card } from '@/src/components/atoms/Card';
 import { Emoji, type EmojiData } from '@/src/components/atoms/Emoji';
 import { Column, Row } from '@/src/components/atoms/Stack';
@@ -56,7 +56,7 @@ function getHintKey({
     return 'booking.hint.open';
   }
   if (hasVisitStarted(booking, now)) {
-    return booking.disagreement
+    return booking.disagreement && !isProvider
       ? 'booking.hint.reported'
       : 'booking.hint.started';
   }
@@ -68,7 +68,7 @@ function getHintKey({
 /** Where the booking stands, and what happens next. */
 export function BookingStatusHeader(props: BookingViewProps) {
   const { t } = useTranslation();
-  const { status } = props.booking;
+  const status = getDisplayStatus(props.booking);
   return (
     <Card role="status" tint="accentSurface">
       <Row gap="md">

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import bank from '@iconify-icons/fluent-emoji-flat/bank';
-import moneyBag from '@iconify-icons/fluent-emoji-flat/money-bag';
+import coin from '@iconify-icons/fluent-emoji-flat/coin';
 import Landmark from 'lucide-react-native/icons/landmark';
 
 import {
@@ -49,7 +49,7 @@ function BalanceCard() {
             {t('earnings.paid', { price: formatPrice(summary.paidAmount) })}
           </Text>
         </Column>
-        <Emoji emoji={moneyBag} size={64} />
+        <Emoji emoji={coin} size={64} />
       </Row>
       <Text variant="caption" color="secondaryText">
         {t('earnings.commission', { percent: summary.commissionPercent })}
@@ -102,7 +102,7 @@ function EarningList({ header }: { header: ReactNode }) {
       )}
       empty={
         <EmptyState
-          emoji={moneyBag}
+          emoji={coin}
           title={t('earnings.empty')}
           message={t('earnings.emptyHint')}
         />
