@@ -25,7 +25,6 @@ LITTLE_KNUCKLES = (13, 14)
 INDEX_KNUCKLES = (15, 16)
 BODY_POINT_COUNT = 17
 MIN_VISIBILITY = 0.4
-MIRRORED_BODY_ORDER = [0, 2, 1, 4, 3, 6, 5, 8, 7, 10, 9, 12, 11, 14, 13, 16, 15]
 
 # Hand points follow MediaPipe: the wrist, then four points per finger from the thumb on.
 HAND_POINT_COUNT = 21
@@ -81,15 +80,6 @@ class LandmarkSequence:
             )
             for index in range(len(self))
         ]
-
-    def select_frames(self, index: slice | Array) -> "LandmarkSequence":
-        return LandmarkSequence(
-            self.times_ms[index],
-            self.body[index],
-            self.hands[index],
-            self.world_hands[index],
-            self.hand_scores[index],
-        )
 
 
 def is_present(points: Array) -> Array:

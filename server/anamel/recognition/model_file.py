@@ -21,7 +21,6 @@ def write_model_file(path: Path, matcher: SignMatcher, letter_classifier: Letter
         "letters": letter_classifier.parameters,
         "projection": matcher.encoder.projection,
         "network": matcher.encoder.network or {},
-        "confidence": {"coefficients": matcher.confidence_coefficients},
         "index": {
             "sign_ids": index.sign_ids,
             "steps": np.round(index.embeddings.steps / step_scales).astype(np.int8),
@@ -47,9 +46,7 @@ def read_model_file(path: Path) -> tuple[SignMatcher, LetterClassifier]:
             group = groups.setdefault(group_name, {})
             group[name] = array.astype(np.float32) if array.dtype.kind == "f" else array
     encoder = Encoder(groups.get("network"), groups["projection"])
-    matcher = SignMatcher(
-        encoder, (_create_index(groups["index"]),), groups["confidence"]["coefficients"]
-    )
+    matcher = SignMatcher(encoder, (_create_index(groups["index"]),))
     return matcher, LetterClassifier(groups["letters"])
 
 

@@ -51,8 +51,8 @@ def read_sign(model: Model, poses: Sequence[HandPose], *, follows_sign: bool) ->
 
 
 def split_reading(model: Model, whole: Reading) -> list[Reading]:
-    """Split an unsure reading at its brief pauses, wherever the parts are better matches."""
-    if whole.is_confident:
+    """Split a reading at its brief pauses, wherever the parts are clearly better matches."""
+    if whole.confidence + SPLIT_MARGIN >= 1:
         return [whole]
     poses = whole.poses
     splits = [

@@ -17,6 +17,7 @@ HORNED_HAND = (1, 0, 1, 1, 0)
 _SHOULDER_CENTER = np.array([0.5, 0.45])
 _SHOULDER_WIDTH = 0.3
 _HAND_SCALE = 0.22
+_MIRRORED_BODY_ORDER = [0, 2, 1, 4, 3, 6, 5, 8, 7, 10, 9, 12, 11, 14, 13, 16, 15]
 
 
 def create_hand(curls):
@@ -97,7 +98,7 @@ def create_example(sign_id, poses):
 
 def mirror_template(template):
     sequence = template.landmarks
-    body = sequence.body[:, landmarks.MIRRORED_BODY_ORDER]
+    body = sequence.body[:, _MIRRORED_BODY_ORDER]
     hands, world_hands = sequence.hands[:, ::-1].copy(), sequence.world_hands[:, ::-1].copy()
     for points in (body, hands):
         points[..., 0] = 1 - points[..., 0]

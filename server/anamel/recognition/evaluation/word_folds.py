@@ -119,7 +119,7 @@ def evaluate_known_words(dataset_directory: Path, signer_id: str) -> dict[str, f
     word_matcher = _restrict_matcher(matcher, {clip.sign_id for clip in clips if _is_word(clip)})
     core_matcher = _restrict_matcher(matcher, {clip.sign_id for clip in clips if clip.is_core_test})
     core_clips = [clip for clip in test_clips if clip.is_core_test]
-    figures = {}
+    figures: dict[str, float] = {}
     for view in View:
         prefix = "" if view is View.ORIGINAL else f"{view}_"
         outcomes = _classify_clips(word_matcher, test_clips, view)

@@ -36,8 +36,6 @@ _MAX_POOLED_GAP = 0.2
 class Match(NamedTuple):
     distance: float
     sign_id: str
-    offset: float
-    """The part of `distance` that is the nearest example's offset."""
 
 
 @dataclass(frozen=True)
@@ -93,11 +91,9 @@ class ExampleIndex:
         """Return a match per shortlisted sign, which is nearer if several of its examples agree."""
         indices, distances = self.search(query)
         distances_by_sign: dict[str, list[float]] = defaultdict(list)
-        offsets: dict[str, float] = {}
         for row in np.argsort(distances):
             sign_id = str(self.sign_ids[indices[row]])
             distances_by_sign[sign_id].append(float(distances[row]))
-            offsets.setdefault(sign_id, float(self.offsets[indices[row]]))
         matches = []
         for sign_id, (nearest, *others) in distances_by_sign.items():
             count = min(self._example_counts[sign_id], _POOLED_EXAMPLE_COUNT)
@@ -105,7 +101,7 @@ class ExampleIndex:
             gaps = [min(other - nearest, _MAX_POOLED_GAP) for other in others[: count - 1]]
             total_gap = sum(gaps) + (count - 1 - len(gaps)) * _MAX_POOLED_GAP
             distance = nearest + _POOLING_WEIGHT * total_gap / count
-            matches.append(Match(distance, sign_id, offsets[sign_id]))
+            matches.append(Match(distance, sign_id))
         return matches
 
 

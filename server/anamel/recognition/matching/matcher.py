@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from anamel.recognition.landmarks import Array
 from anamel.recognition.matching.confidence import compute_confidences
 from anamel.recognition.matching.encoder import Encoder
 from anamel.recognition.matching.index import (
@@ -20,7 +19,6 @@ class SignMatcher:
     encoder: Encoder
     indexes: tuple[ExampleIndex, ...]
     """The trained examples, followed by one index per call of `add_signs`."""
-    confidence_coefficients: Array
 
     def add_signs(self, sign_ids: Sequence[str], signs: Sequence[Trajectory]) -> "SignMatcher":
         index = build_index(self.encoder, sign_ids, signs, cohort=self.indexes[0])
@@ -29,4 +27,4 @@ class SignMatcher:
     def rank_signs(self, sign: Trajectory) -> dict[str, float]:
         """Return the confidence of each shortlisted sign id, best first."""
         matches = find_nearest_signs(self.indexes, embed_query(self.encoder, sign))
-        return compute_confidences(matches, self.confidence_coefficients)
+        return compute_confidences(matches)

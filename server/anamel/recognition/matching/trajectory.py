@@ -25,9 +25,6 @@ STEP_COUNT = 16
 REST_DEPTH = 1.3
 REST_POSITIONS = np.array([[0.45, REST_DEPTH], [-0.45, REST_DEPTH]], np.float32)
 MAX_SIGNING_DEPTH = 1.1
-# Frames more than this far below the sign's highest point only lead to or from the rest position.
-_MAX_DESCENT = 0.6
-_MIN_TRIM_DEPTH = 0.75
 _MAX_REST_FRAME_COUNT = 6
 _STILL_STEP, _FAST_STEP = 0.02, 0.08
 _MAX_STILL_STEP_COUNT = 12
@@ -127,9 +124,7 @@ def find_active_span(trajectory: Trajectory) -> slice | None:
     # A recording may also show the hand reaching for the phone, apart from the sign.
     gaps = np.flatnonzero(np.diff(raised_indices) > _MAX_REST_FRAME_COUNT)
     indices = max(np.split(raised_indices, gaps + 1), key=len)
-    max_depth = max(depths[indices].min() + _MAX_DESCENT, _MIN_TRIM_DEPTH)
-    active_indices = indices[depths[indices] < max_depth]
-    return slice(active_indices[0], active_indices[-1] + 1)
+    return slice(indices[0], indices[-1] + 1)
 
 
 def _measure_step_motion(trajectory: Trajectory) -> Array:

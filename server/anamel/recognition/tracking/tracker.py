@@ -49,7 +49,7 @@ class LandmarkTracker:
     def __init__(self, *, is_body_optional: bool = False) -> None:
         # The body detector often mistakes a lone hand for a face, but rarely with a high score.
         self._min_body_logit = 1.4 if is_body_optional else 0.0
-        self._next_frame_ms = -np.inf
+        self._next_frame_ms: float | None = None
         self._aspect_ratio = 0.0
         self._reset()
 
@@ -62,13 +62,8 @@ class LandmarkTracker:
 
     def track_frame(self, image: Array, time_ms: float) -> LandmarkFrame | None:
         """Return the landmarks of an RGB `image`, or None for a surplus frame that is skipped."""
-        if time_ms < self._next_frame_ms - 0.2 * FRAME_INTERVAL_MS:
+        if not self._claim_frame_slot(time_ms):
             return None
-        self._next_frame_ms = (
-            max(self._next_frame_ms, time_ms - 0.5 * FRAME_INTERVAL_MS) + FRAME_INTERVAL_MS
-            if np.isfinite(self._next_frame_ms)
-            else time_ms + FRAME_INTERVAL_MS
-        )
         aspect_ratio = image.shape[1] / image.shape[0]
         if abs(aspect_ratio - self._aspect_ratio) > 0.02:
             self._aspect_ratio = aspect_ratio
@@ -84,6 +79,14 @@ class LandmarkTracker:
             self._palm_detector_time_ms = time_ms
             self._find_hands_by_detector(image)
         return self._create_frame(time_ms)
+
+    def _claim_frame_slot(self, time_ms: float) -> bool:
+        """Keep an average of one frame per `FRAME_INTERVAL_MS`, such as two in three at 15 fps."""
+        due_ms = time_ms if self._next_frame_ms is None else self._next_frame_ms
+        if time_ms < due_ms - 0.2 * FRAME_INTERVAL_MS:
+            return False
+        self._next_frame_ms = max(due_ms, time_ms - 0.5 * FRAME_INTERVAL_MS) + FRAME_INTERVAL_MS
+        return True
 
     def _follow_hands(self, image: Array) -> bool:
         """Update each followed hand and return whether one was lost."""

@@ -21,7 +21,7 @@ from anamel.recognition.training.datasets import LetterHands
 from anamel.recognition.training.optimizer import initialize_layers, minimize_loss
 from anamel.recognition.vocabulary import get_alphabet
 
-STEP_COUNT = 4000
+STEP_COUNT = 3000
 _BATCH_SIZE = 256
 _CLIP_FRAME_SHARE = 0.2
 _LABEL_SMOOTHING = 0.05

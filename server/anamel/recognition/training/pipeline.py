@@ -77,13 +77,12 @@ def _create_animations(clips: Sequence[KarslClip], job_count: int) -> dict[str, 
     templates_by_sign: dict[str, list[Template]] = defaultdict(list)
     clips = [clip for clip in clips if clip.path.name not in _UNUSABLE_CLIP_NAMES]
     paths = [clip.path for clip in clips]
-    for view in (View.ORIGINAL, View.CLOSE_PORTRAIT):
-        animated_ids = set(templates_by_sign)
-        for clip, sequence in zip(clips, extract_landmarks(paths, view, job_count), strict=True):
-            with suppress(NoHandsError, NoSignError):
-                template = Template(sequence)
-                if clip.sign_id not in animated_ids:
-                    templates_by_sign[clip.sign_id].append(template)
+    for clip, sequence in zip(
+        clips, extract_landmarks(paths, View.ORIGINAL, job_count), strict=True
+    ):
+        with suppress(NoHandsError, NoSignError):
+            template = Template(sequence)
+            templates_by_sign[clip.sign_id].append(template)
     return {
         sign_id: create_animation(max(templates, key=_measure_tracking_quality))
         for sign_id, templates in templates_by_sign.items()
