@@ -2,7 +2,7 @@ import { type Schemas, callApi } from './client';
 import type { paths } from './schema';
 
 export type Sign = Schemas['Sign'];
-export type SignSummary = Schemas['SignSummary'];
+export type SignSummary = Schemas['SignListItem'];
 export type SignDetail = Schemas['SignDetail'];
 export type SignCategory = Sign['category'];
 export type SignFilter = Omit<
@@ -15,7 +15,7 @@ export const MAX_SIGN_CLIP_SECONDS = 10;
 export function fetchSigns(
   filter: SignFilter,
   cursor?: string,
-): Promise<Schemas['SignSummaryPage']> {
+): Promise<Schemas['SignListItemPage']> {
   return callApi((client) =>
     client.GET('/signs', { params: { query: { ...filter, cursor } } }),
   );

@@ -90,6 +90,12 @@ def test_bundled_sign_has_keyframes_with_two_hands(client):
     assert [len(hand) for hand in first_keyframe["hands"]] == [21, 21]
 
 
+def test_listed_sign_has_one_of_its_keyframes_as_poster(client):
+    (sign,) = list_signs(client, search="thank you")
+
+    assert sign["poster"] in client.get("/signs/karsl-293").json["animations"][0]["keyframes"]
+
+
 def test_movement_is_hidden_without_dictionary_consent(client):
     AcceptedContributionFactory(dictionary_consent=False)
 

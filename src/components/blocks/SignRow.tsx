@@ -10,16 +10,18 @@ import peopleHugging from '@iconify-icons/fluent-emoji-flat/people-hugging';
 import personWalking from '@iconify-icons/fluent-emoji-flat/person-walking';
 import smilingFace from '@iconify-icons/fluent-emoji-flat/smiling-face-with-smiling-eyes';
 import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
-import wavingHand from '@iconify-icons/fluent-emoji-flat/waving-hand';
+import sun from '@iconify-icons/fluent-emoji-flat/sun';
 import writingHand from '@iconify-icons/fluent-emoji-flat/writing-hand';
 
-import type { Sign, SignCategory } from '@/src/api/signs';
+import type { Sign, SignCategory, SignSummary } from '@/src/api/signs';
 import { Emoji, type EmojiData } from '@/src/components/atoms/Emoji';
 import { ListRow } from '@/src/components/atoms/ListRow';
 import { getSignTexts } from '@/src/locale/signText';
 
+import { FigureThumbnail } from './signFigure/FigureThumbnail';
+
 export const CATEGORY_EMOJIS: Record<SignCategory, EmojiData> = {
-  everyday: wavingHand,
+  everyday: sun,
   numbers: inputNumbers,
   letters: writingHand,
   health: stethoscope,
@@ -34,7 +36,7 @@ export const CATEGORY_EMOJIS: Record<SignCategory, EmojiData> = {
 };
 
 interface SignRowProps {
-  sign: Sign;
+  sign: Sign & Partial<Pick<SignSummary, 'poster'>>;
   /** Replaces the text in the other language. */
   subtitle?: string;
   trailing?: ReactNode;
@@ -45,7 +47,13 @@ export function SignRow({ sign, ...props }: SignRowProps) {
   return (
     <ListRow
       {...getSignTexts(sign)}
-      leading={<Emoji emoji={CATEGORY_EMOJIS[sign.category]} size={32} />}
+      leading={
+        sign.poster ? (
+          <FigureThumbnail keyframes={[sign.poster]} width={64} />
+        ) : (
+          <Emoji emoji={CATEGORY_EMOJIS[sign.category]} size={32} />
+        )
+      }
       {...props}
     />
   );

@@ -12,7 +12,7 @@ from anamel.features.contributions.examples import count_examples, list_prompts
 from anamel.features.contributions.models import Contribution, ContributionStatus
 from anamel.features.signs.paging import paginate_sequence
 from anamel.features.signs.vocabulary import CATEGORIES, Sign, filter_signs, get_sign, load_signs
-from anamel.recognition.animation import get_sign_animation
+from anamel.recognition.animation import Animation, Keyframe, get_sign_animation
 from anamel.recognition.vocabulary import Category
 
 MAX_COMMUNITY_ANIMATION_COUNT = 3
@@ -53,7 +53,8 @@ def _describe_sign(sign: Sign, counts: Counter[str]) -> dict[str, object]:
 
 def list_signs(user: User, query: SignQuery) -> Page:
     counts = count_examples()
-    match query.get("scope", SignScope.KNOWN):
+    scope = query.get("scope", SignScope.KNOWN)
+    match scope:
         case SignScope.KNOWN:
             signs = [sign for sign in load_signs().values() if _is_known(sign, counts)]
         case SignScope.CONTRIBUTABLE:
@@ -62,7 +63,20 @@ def list_signs(user: User, query: SignQuery) -> Page:
             signs = list_prompts(user, counts)
     matches = filter_signs(signs, query.get("search", ""), query.get("category", ""))
     page = paginate_sequence(matches, query)
-    return Page([_describe_sign(sign, counts) for sign in page.items], page.next_cursor)
+    has_posters = scope is SignScope.KNOWN
+    items = [
+        {**_describe_sign(sign, counts), "poster": _find_poster(sign) if has_posters else None}
+        for sign in page.items
+    ]
+    return Page(items, page.next_cursor)
+
+
+def _find_poster(sign: Sign) -> Keyframe | None:
+    animation = get_sign_animation(sign.id)
+    if animation is None:
+        return None
+    middle = [len(animation.times_ms) // 2]
+    return Animation(animation.times_ms[middle], animation.points[middle]).to_keyframes()[0]
 
 
 def list_categories() -> list[dict[str, object]]:

@@ -6,8 +6,8 @@ from anamel.features.dictionary import operations
 from anamel.features.dictionary.schemas import (
     SignCategoryListSchema,
     SignDetailSchema,
+    SignListItemPageSchema,
     SignQuerySchema,
-    SignSummaryPageSchema,
 )
 
 blueprint = Blueprint("dictionary", __name__)
@@ -16,7 +16,7 @@ blueprint = Blueprint("dictionary", __name__)
 @blueprint.get("/signs")
 @require_user
 @blueprint.arguments(SignQuerySchema, location="query")
-@blueprint.response(200, SignSummaryPageSchema)
+@blueprint.response(200, SignListItemPageSchema)
 def list_signs(query: operations.SignQuery) -> Page:
     return operations.list_signs(get_current_user(), query)
 

@@ -19,7 +19,12 @@ class SignSummarySchema(SignSchema):
     accepts_contributions = fields.Boolean()
 
 
-SignSummaryPageSchema = create_page_schema(SignSummarySchema)
+class SignListItemSchema(SignSummarySchema):
+    # One pose for a thumbnail. Only the `known` scope has it, and only for a base animation.
+    poster = fields.Nested(SignKeyframeSchema, allow_none=True)
+
+
+SignListItemPageSchema = create_page_schema(SignListItemSchema)
 
 
 class SignAnimationSchema(ResponseSchema):

@@ -13,12 +13,7 @@ import { IconButton } from '@/src/components/atoms/IconButton';
 import { Pressable } from '@/src/components/atoms/Pressable';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
-import { FigureDrawing } from '@/src/components/blocks/signFigure/FigureDrawing';
-import { figureColors } from '@/src/helpers/figure/shape';
-import {
-  type ApiKeyframe,
-  createTimeline,
-} from '@/src/helpers/figure/timeline';
+import { FigureThumbnail } from '@/src/components/blocks/signFigure/FigureThumbnail';
 import { createStyles, radii } from '@/src/theme';
 
 interface TakeSlotsProps {
@@ -39,15 +34,13 @@ export function TakeSlots({ takes, onRecord, onRemove }: TakeSlotsProps) {
         return (
           <Column key={index} grow gap="xxs" align="center">
             {take?.keyframes ? (
-              <Column style={[styles.slot, styles.filled]}>
-                <StillFigure keyframes={take.keyframes} />
-              </Column>
+              <FigureThumbnail keyframes={take.keyframes} width="100%" />
             ) : (
               <Pressable
                 aria-label={label}
                 disabled={index > takes.length}
                 onPress={onRecord}
-                style={[styles.slot, styles.empty]}
+                style={styles.slot}
               >
                 <Icon icon={Video} size={28} color="brand" />
               </Pressable>
@@ -71,20 +64,11 @@ export function TakeSlots({ takes, onRecord, onRemove }: TakeSlotsProps) {
   );
 }
 
-function StillFigure({ keyframes }: { keyframes: ApiKeyframe[] }) {
-  const timeline = createTimeline(keyframes);
-  return <FigureDrawing timeline={timeline} timeMs={timeline.posterTimeMs} />;
-}
-
 const useStyles = createStyles(({ colors }) => ({
   slot: {
     width: '100%',
     aspectRatio: 1,
     borderRadius: radii.card,
-    overflow: 'hidden',
-  },
-  filled: { backgroundColor: figureColors.background },
-  empty: {
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

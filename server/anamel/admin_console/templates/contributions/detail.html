@@ -34,7 +34,7 @@
         {% call(candidate) ui.table(["Sign", "English", "Confidence"], candidates) %}
           <td>{{ ui.user_text(candidate.text) }} {% if candidate.sign_id == sign.id %}{{ ui.badge("Target", "success") }}{% endif %}</td>
           <td>{{ ui.user_text(signs[candidate.sign_id].text_en) }}</td>
-          <td class="nowrap"><meter value="{{ candidate.confidence }}" aria-label="Confidence"></meter> {{ "%.0f" % (100 * candidate.confidence) }}%</td>
+          <td>{{ "%.0f" % (100 * candidate.confidence) }}%</td>
         {% endcall %}
         <p class="secondary">Under 50% is a guess, which is expected for a new sign or a regional variant.</p>
       {% endif %}
