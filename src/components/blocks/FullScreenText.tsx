@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFocused } from '@react-navigation/native';
+
 import { Button } from '@/src/components/atoms/Button';
 import { Emoji, type EmojiData } from '@/src/components/atoms/Emoji';
 import { KeepAwake } from '@/src/components/atoms/KeepAwake';
@@ -31,8 +33,11 @@ export function FullScreenText({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A Modal would stay above a screen that opens over this one, such as an incoming call.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       aria-label={text}
       statusBarTranslucent
       navigationBarTranslucent
