@@ -16,6 +16,8 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each file that loads React Native.
+  workerIdleMemoryLimit: '1.5GB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

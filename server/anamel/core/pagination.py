@@ -73,5 +73,6 @@ def paginate(
 
     next_cursor = None
     if len(rows) > limit:
-        next_cursor = serializer.dumps([str(value) for value in rows[limit - 1][1:]])
+        sort_values: Sequence[object] = rows[limit - 1][1:]
+        next_cursor = serializer.dumps([str(value) for value in sort_values])
     return Page(items=[row[0] for row in rows[:limit]], next_cursor=next_cursor)
