@@ -1,5 +1,5 @@
 /**
- * The camera shows the Egyptian sign for "tomorrow", which the base model lacks. The clip that
+ * The camera shows the Egyptian sign for "good morning", which the base model lacks. The clip that
  * teaches it is a mirrored, slower copy, since the data set has one recording of each sign.
  */
 import path from 'node:path';
@@ -22,9 +22,9 @@ import {
   startTranslation,
 } from './support/translate';
 
-const SIGN = { id: 'everyday-tomorrow', text: 'غداً' };
-const CAMERA_CLIP = `${DATASET_DIRECTORY}/egyptian/clips/esl-20.mp4`;
-const TEACHING_CLIP = path.join(ROOT_DIRECTORY, '.cache', 'tomorrow.mp4');
+const SIGN = { id: 'everyday-good-morning', text: 'صباح الخير' };
+const CAMERA_CLIP = `${DATASET_DIRECTORY}/egyptian/clips/esl-02.mp4`;
+const TEACHING_CLIP = path.join(ROOT_DIRECTORY, '.cache', 'good-morning.mp4');
 const WITHIN_A_MINUTE = { timeout: 60_000 };
 
 test.skip(!DATASET_DIRECTORY, 'SIGN_DATASET_DIR is not set');
@@ -81,7 +81,7 @@ test('an unknown sign is contributed, accepted, recognised, deleted and unknown 
   await openApp(page, account);
   await openContribute(page, t);
   await getButton(page, t('signPicker.title')).click();
-  await page.getByLabel(t('signSearch.label')).fill('غدا');
+  await page.getByLabel(t('signSearch.label')).fill('صباح');
   await openRow(page.getByRole('dialog'), SIGN.text);
   await chooseClip(page, t, TEACHING_CLIP);
   await getConsentBox(page, t).click();
