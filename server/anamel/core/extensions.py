@@ -1,7 +1,7 @@
 """Flask extensions and connections that every feature shares."""
 
 from contextlib import suppress
-from typing import cast
+from typing import Any, cast
 
 from flask import current_app, request
 from flask_jwt_extended import JWTManager, decode_token
@@ -21,11 +21,19 @@ def get_bearer_token() -> str | None:
     return authorization.token if authorization and authorization.type == "bearer" else None
 
 
+def decode_request_token(token: str) -> dict[str, Any]:
+    """Verify `token` once per request: the rate limiter and the access policy both read it."""
+    claims_by_token = request.environ.setdefault("anamel.claims_by_token", {})
+    if token not in claims_by_token:
+        claims_by_token[token] = decode_token(token)
+    return cast(dict[str, Any], claims_by_token[token])
+
+
 def get_rate_limit_key() -> str:
     """Count by user where possible, since a mobile carrier puts many users behind one address."""
     if token := get_bearer_token():
         with suppress(PyJWTError, JWTExtendedException):
-            return f"user:{decode_token(token)['sub']}"
+            return f"user:{decode_request_token(token)['sub']}"
     return get_remote_address()
 
 

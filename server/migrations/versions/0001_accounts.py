@@ -6,8 +6,17 @@ from alembic import op
 revision = "0001"
 down_revision = None
 
+SEARCH_TEXT = r"""
+    translate(
+        regexp_replace(normalize(lower(name), NFKD), '[\u0300-\u036f\u064b-\u065f\u0670]', '', 'g'),
+        'ٱىةـ',
+        'ايه'
+    ) || chr(10) || coalesce(email, '') || chr(10) || coalesce(phone, '')
+"""
+
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -27,9 +36,23 @@ def upgrade() -> None:
             sa.Enum("ar", "en", name="language", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column(
+            "search_text", sa.Text(), sa.Computed(SEARCH_TEXT, persisted=True), nullable=False
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"])
+    op.create_index(
+        "ix_users_providers", "users", ["id"], postgresql_where=sa.text("role = 'provider'")
+    )
+    op.create_index(
+        op.f("ix_users_search_text"),
+        "users",
+        ["search_text"],
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "verification_codes",

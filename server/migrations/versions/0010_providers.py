@@ -99,6 +99,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
     op.create_index(op.f("ix_reports_created_at_id"), "reports", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["created_at", "id"],
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
     op.create_index(op.f("ix_reports_reported_id"), "reports", ["reported_id"], unique=False)
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_table(

@@ -177,7 +177,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_earnings_unpaid",
         "earnings",
-        ["provider_id"],
+        ["provider_id", "amount"],
         unique=False,
         postgresql_where=sa.text("payout_id IS NULL"),
     )

@@ -140,6 +140,9 @@ def upgrade() -> None:
         op.f("ix_bookings_created_at_id"), "bookings", ["created_at", "id"], unique=False
     )
     op.create_index(
+        op.f("ix_bookings_status_created_at_id"), "bookings", ["status", "created_at", "id"]
+    )
+    op.create_index(
         op.f("ix_bookings_deadline_at"),
         "bookings",
         ["deadline_at"],

@@ -13,11 +13,13 @@ blueprint = Blueprint("overview", __name__)
 
 @blueprint.get("/")
 def show_overview() -> str:
+    select_count = select(func.count()).select_from(User)
+    is_new = User.created_at > get_current_time() - timedelta(days=7)
     counts = db.session.execute(
         select(
-            func.count().label("users"),
-            func.count().filter(User.created_at > get_current_time() - timedelta(7)).label("new"),
-            func.count().filter(User.role == Role.PROVIDER).label("providers"),
-        ).select_from(User)
+            select_count.label("users"),
+            select_count.where(is_new).label("new"),
+            select_count.where(User.role == Role.PROVIDER).label("providers"),
+        )
     ).one()
     return render_template("overview.html", counts=counts, log=list_access_log({"limit": 8}))

@@ -2,11 +2,20 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from anamel.core.database import Entity
 from anamel.core.schemas import DEFAULT_COUNTRY_CODE
+
+# `normalize_search_text` of a Latin or Arabic name, then the email and the phone, a line each.
+_SEARCH_TEXT = r"""
+    translate(
+        regexp_replace(normalize(lower(name), NFKD), '[\u0300-\u036f\u064b-\u065f\u0670]', '', 'g'),
+        'ٱىةـ',
+        'ايه'
+    ) || chr(10) || coalesce(email, '') || chr(10) || coalesce(phone, '')
+"""
 
 
 class Role(StrEnum):
@@ -21,6 +30,16 @@ class Language(StrEnum):
 
 class User(Entity):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index("ix_users_providers", "id", postgresql_where=text("role = 'provider'")),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
 
     role: Mapped[Role] = mapped_column(default=Role.USER)
     # Empty until the user completes sign-up.
@@ -30,6 +49,7 @@ class User(Entity):
     city: Mapped[str | None]
     country_code: Mapped[str] = mapped_column(default=DEFAULT_COUNTRY_CODE)
     language: Mapped[Language] = mapped_column(default=Language.ARABIC)
+    search_text: Mapped[str] = mapped_column(Computed(_SEARCH_TEXT, persisted=True), deferred=True)
 
 
 class AuthSession(Entity):

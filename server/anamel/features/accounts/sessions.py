@@ -3,14 +3,14 @@
 import uuid
 from functools import partial
 
-from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended import create_access_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import ColumnElement, delete, select
 
 from anamel.core.database import db
 from anamel.core.errors import UnauthorizedError
-from anamel.core.extensions import get_redis, socketio
+from anamel.core.extensions import decode_request_token, get_redis, socketio
 from anamel.core.transactions import run_after_commit
 from anamel.features.accounts.models import AuthSession, User
 
@@ -30,7 +30,7 @@ def decode_session_id(token: object) -> uuid.UUID:
     if not isinstance(token, str) or not token:
         raise UnauthorizedError("The session token is missing")
     try:
-        return uuid.UUID(decode_token(token)["jti"])
+        return uuid.UUID(decode_request_token(token)["jti"])
     except (PyJWTError, JWTExtendedException, ValueError) as error:
         raise UnauthorizedError("The session token is invalid or expired") from error
 

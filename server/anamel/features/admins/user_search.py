@@ -4,19 +4,12 @@ import uuid
 from contextlib import suppress
 
 from marshmallow import ValidationError
-from sqlalchemy import ColumnElement, func, literal_column, or_, select
+from sqlalchemy import ColumnElement, select
 
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.core.schemas import PhoneField
 from anamel.core.text import normalize_search_text
 from anamel.features.accounts.models import User
-
-# The SQL equivalent of `normalize_search_text`, for Latin and Arabic names.
-_COMBINING_MARKS = "[\u0300-\u036f\u064b-\u065f\u0670]"
-_DECOMPOSED_NAME = func.normalize(func.lower(User.name), literal_column("NFKD"))
-_SEARCH_NAME = func.translate(
-    func.regexp_replace(_DECOMPOSED_NAME, _COMBINING_MARKS, "", "g"), "ٱىةـ", "ايه"
-)
 
 
 def build_user_condition(search_text: str) -> ColumnElement[bool]:
@@ -25,9 +18,7 @@ def build_user_condition(search_text: str) -> ColumnElement[bool]:
         return User.id == uuid.UUID(search_text)
     with suppress(ValidationError):
         return User.phone == PhoneField().deserialize(search_text)
-    text = normalize_search_text(search_text)
-    columns = (_SEARCH_NAME, User.email, User.phone)
-    return or_(*(column.contains(text, autoescape=True) for column in columns))
+    return User.search_text.contains(normalize_search_text(search_text), autoescape=True)
 
 
 def search_users(query: PageQuery, search_text: str | None = None) -> Page:

@@ -105,6 +105,7 @@ class Booking(Entity):
         Index(None, "user_id", "start_at", "id"),
         Index(None, "provider_id", "start_at", "id"),
         Index(None, "created_at", "id"),
+        Index(None, "status", "created_at", "id"),
         Index("ix_bookings_open_user_id", "user_id", postgresql_where=IS_OPEN),
         Index("ix_bookings_open_provider_id", "provider_id", postgresql_where=IS_OPEN),
         Index(None, "deadline_at", postgresql_where=text("deadline_at IS NOT NULL")),

@@ -4,7 +4,7 @@ import re
 import uuid
 from contextlib import suppress
 
-from sqlalchemy import ColumnElement, func, select, union
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import joinedload
 
 from anamel.core.clock import get_current_time
@@ -28,21 +28,31 @@ from anamel.features.payments.models import Payment, RefundReason
 from anamel.features.payments.refunds import refund_payment
 
 _IS_UNRESOLVED = Booking.disagreement.is_not(None) & Booking.resolved_at.is_(None)
+# Up to this many matching users, their bookings are looked up and sorted. Beyond it, testing the
+# newest bookings one by one fills a page sooner.
+MAX_LOOKUP_USER_COUNT = 200
+
+
+def _build_party_conditions(search_text: str) -> list[ColumnElement[bool]]:
+    is_match = build_user_condition(search_text)
+    columns = (Booking.user_id, Booking.provider_id)
+    statement = select(User.id).where(is_match).limit(MAX_LOOKUP_USER_COUNT + 1)
+    user_ids = db.session.scalars(statement).all()
+    if len(user_ids) <= MAX_LOOKUP_USER_COUNT:
+        return [column.in_(user_ids) for column in columns]
+    return [select(is_match).where(User.id == column).scalar_subquery() for column in columns]
 
 
 def _build_search_condition(search_text: str) -> ColumnElement[bool]:
-    user_ids = select(User.id).where(build_user_condition(search_text))
-    matches = [
-        select(Booking.id).where(column.in_(user_ids))
-        for column in (Booking.user_id, Booking.provider_id)
-    ]
+    conditions = _build_party_conditions(search_text)
     with suppress(ValueError):
-        matches.append(select(Booking.id).filter_by(id=uuid.UUID(search_text)))
+        conditions.append(Booking.id == uuid.UUID(search_text))
     # A receipt number is the first eight digits of its payment's id.
     if re.fullmatch("[0-9a-fA-F]{8}", search_text):
         first_id, last_id = (uuid.UUID(search_text.ljust(32, digit)) for digit in "0f")
-        matches.append(select(Payment.subject_id).where(Payment.id.between(first_id, last_id)))
-    return Booking.id.in_(union(*matches))
+        statement = select(Payment.subject_id).where(Payment.id.between(first_id, last_id))
+        conditions.append(Booking.id.in_(db.session.scalars(statement).all()))
+    return or_(*conditions)
 
 
 def search_bookings(query: PageQuery, search_text: str, status: BookingStatus | None) -> Page:

@@ -12,7 +12,7 @@ from anamel.core.database import db
 from anamel.core.realtime import ServerEvent
 from anamel.features.accounts.models import User
 from anamel.features.bookings import call_operations
-from anamel.features.bookings.models import IS_OPEN, Booking, BookingStatus, EndReason
+from anamel.features.bookings.models import Booking, BookingStatus, EndReason
 from anamel.features.bookings.settlement import settle_call
 from anamel.features.bookings.transitions import lock_booking
 from anamel.features.calls.models import Call
@@ -65,7 +65,8 @@ def list_unreported_booking_ids() -> Sequence[uuid.UUID]:
     statement = (
         select(Booking.id)
         .join(Call)
-        .where(IS_OPEN, Call.last_connected_at < get_current_time() - REPORT_TIMEOUT)
+        .where(Booking.status == BookingStatus.IN_CALL)
+        .where(Call.last_connected_at < get_current_time() - REPORT_TIMEOUT)
     )
     return db.session.scalars(statement).all()
 

@@ -151,7 +151,12 @@ class Earning(Entity):
     __tablename__ = "earnings"
     __table_args__ = (
         Index(None, "provider_id", "created_at", "id"),
-        Index("ix_earnings_unpaid", "provider_id", postgresql_where=text("payout_id IS NULL")),
+        Index(
+            "ix_earnings_unpaid",
+            "provider_id",
+            "amount",
+            postgresql_where=text("payout_id IS NULL"),
+        ),
     )
 
     provider_id: Mapped[uuid.UUID | None] = mapped_column(

@@ -4,8 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, Uuid, and_, any_, literal, or_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, Uuid, and_, cast, func, or_, select
 
 from anamel.core.clock import get_current_time
 from anamel.core.extensions import get_redis
@@ -20,6 +19,8 @@ HEARTBEAT_TIMEOUT = timedelta(seconds=30)
 MAX_MISSED_RING_COUNT = 2
 # A sorted set of provider ids, scored by the Unix time of the last heartbeat.
 HEARTBEATS_KEY = "provider-heartbeats"
+# One string, because parsing and binding hundreds of ids one by one would dominate the request.
+_JOIN_MEMBERS = "return table.concat(redis.call('ZRANGEBYSCORE', KEYS[1], ARGV[1], '+inf'), ',')"
 
 presence_update_event = ServerEvent("presence:update", PresenceUpdateSchema)
 
@@ -53,13 +54,13 @@ def is_provider_available(provider: ProviderProfile) -> bool:
 
 def build_availability_condition() -> ColumnElement[bool]:
     """Return `is_provider_available` as an SQL condition."""
-    members = get_redis().zrangebyscore(HEARTBEATS_KEY, _get_oldest_valid_timestamp(), "+inf")
-    present_ids = literal(members, ARRAY(Uuid(as_uuid=False)))
+    members = get_redis().eval(_JOIN_MEMBERS, 1, HEARTBEATS_KEY, str(_get_oldest_valid_timestamp()))
+    present_ids = select(cast(func.unnest(func.string_to_array(members, ",")), Uuid))
     return and_(
         ProviderProfile.status == ProviderStatus.APPROVED,
         ProviderProfile.is_switched_on,
         or_(ProviderProfile.busy_until.is_(None), ProviderProfile.busy_until <= get_current_time()),
-        ProviderProfile.user_id == any_(present_ids),
+        ProviderProfile.user_id.in_(present_ids),
     )
 
 
@@ -103,8 +104,11 @@ def set_switched_on(provider: ProviderProfile, is_switched_on: bool) -> None:
 
 
 def mark_provider_busy(provider: ProviderProfile, until: datetime) -> None:
+    # A call moves `until` at each step, and a broadcast costs a write to every open socket.
+    was_available = is_provider_available(provider)
     provider.busy_until = until
-    publish_presence(provider)
+    if was_available:
+        publish_presence(provider)
 
 
 def clear_provider_busy(provider: ProviderProfile) -> None:
