@@ -15,6 +15,9 @@ from anamel.core.database import build_engine_url, db
 from anamel.core.discovery import import_feature_modules
 from anamel.core.errors import ErrorSchema, register_error_handlers
 from anamel.core.extensions import jwt, limiter, migrate, socketio
+from anamel.core.redis_options import REDIS_OPTIONS
+from anamel.core.request_log import register_request_log
+from anamel.core.socket_queue import SocketQueue
 from anamel.core.tasks import create_celery
 from anamel.integrations.mail import init_mail
 from anamel.integrations.registry import Integrations
@@ -41,20 +44,31 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
             "pool_timeout": 5,
             # Statement parameters hold codes and medical data, which must not reach the logs.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
+            "connect_args": {
+                "options": "-c timezone=UTC",
+                "connect_timeout": 5,
+                # Without these, a query on a host that vanished blocks for about 15 minutes.
+                "keepalives_idle": 5,
+                "keepalives_interval": 2,
+                "tcp_user_timeout": 10_000,
+            },
         },
         JWT_ACCESS_TOKEN_EXPIRES=SESSION_TOKEN_LIFETIME,
         RATELIMIT_STORAGE_URI=config.redis_url,
+        RATELIMIT_STORAGE_OPTIONS=dict(REDIS_OPTIONS),
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )
     app.extensions["config"] = config
     app.extensions["integrations"] = integrations
-    app.extensions["redis"] = Redis.from_url(config.redis_url, decode_responses=True)
+    app.extensions["redis"] = Redis.from_url(
+        config.redis_url, decode_responses=True, **REDIS_OPTIONS
+    )
     app.extensions["celery"] = create_celery(app, config)
 
     for module_name in ("models", "tasks", "events"):
         import_feature_modules(module_name)
 
+    register_request_log(app)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
@@ -63,9 +77,8 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
     socketio.init_app(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        message_queue=config.redis_url,
         # Redis channels span its databases, so deployments that share a Redis need distinct names.
-        channel=f"socketio:{database_url.database}",
+        client_manager=SocketQueue(app.extensions["redis"], f"socketio:{database_url.database}"),
         transports=["websocket"],
         # A connection authenticates with a token, never with a cookie, so its origin is irrelevant.
         cors_allowed_origins="*",

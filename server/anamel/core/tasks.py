@@ -7,6 +7,7 @@ from celery import Celery, Task
 from flask import Flask
 
 from anamel.core.config import Config
+from anamel.core.redis_options import REDIS_OPTIONS
 from anamel.core.transactions import run_after_commit
 
 DEFAULT_QUEUE = "default"
@@ -27,7 +28,7 @@ def schedule_periodic_task(task: "Task[Any, Any]", interval: timedelta) -> None:
 
 
 def enqueue_task(task: "Task[Any, Any]", *arguments: object, eta: datetime | None = None) -> None:
-    """Send `task` after the commit. Redis redelivers a task whose `eta` is over an hour ahead."""
+    """Send `task` after the commit. It is lost if Redis or the worker that holds it dies."""
     options: dict[str, Any] = {"eta": eta}
     run_after_commit(lambda: task.apply_async(arguments, **options))
 
@@ -43,6 +44,15 @@ def create_celery(app: Flask, config: Config) -> "Celery[Any]":
         broker_url=config.redis_url,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        broker_transport_options={
+            **REDIS_OPTIONS,
+            # A request publishes its tasks, so it must not wait for Redis to return.
+            "max_retries": 0,
+            # With the emulation, a worker that holds a delayed task crashes inside kombu when
+            # Redis stops. Its redelivery takes an hour, and the periodic tasks are sooner.
+            "ack_emulation": False,
+        },
+        task_publish_retry=False,
         task_default_queue=DEFAULT_QUEUE,
         task_routes=(lambda name, *_arguments, **_options: _task_routes.get(name),),
         task_ignore_result=True,

@@ -1,7 +1,6 @@
 """Builds and runs the stream server."""
 
 import argparse
-import logging
 
 from aiohttp import web
 from flask import Flask
@@ -65,8 +64,6 @@ def run_stream_server(
     parser.add_argument("--port", type=int, default=8001)
     arguments = parser.parse_args()
 
-    # At INFO, aioice logs the address of every peer.
-    logging.getLogger("aioice").setLevel(logging.WARNING)
     flask_app = Flask("anamel", static_folder=None)
     init_services(flask_app, config, integrations)
     web.run_app(

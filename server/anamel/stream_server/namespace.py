@@ -1,14 +1,13 @@
 """The base of the stream server's namespaces: tokens, validation, errors and rate limits."""
 
-import time
 from collections.abc import Awaitable, Callable
-from dataclasses import dataclass
 from typing import Any, Generic, Protocol, TypeVar
 
 from socketio import AsyncNamespace
 from socketio.exceptions import ConnectionRefusedError
 
 from anamel.core.errors import ApiError, convert_exception
+from anamel.core.event_rate import EventRateLimiter
 from anamel.core.realtime import ServerEvent
 from anamel.features.streaming.events import END_EVENT, StreamClientEvent
 from anamel.features.streaming.tokens import StreamGrant, verify_stream_token
@@ -25,20 +24,6 @@ Stream = TypeVar("Stream", bound=ClosableStream)
 EventHandler = Callable[[Stream, Any], Awaitable[object]]
 
 
-@dataclass
-class _EventCounter:
-    window_start: float = 0
-    event_count: int = 0
-
-    def count_event(self) -> int:
-        """Return the number of events in the current one-second window."""
-        now = time.monotonic()
-        if now - self.window_start >= 1:
-            self.window_start, self.event_count = now, 0
-        self.event_count += 1
-        return self.event_count
-
-
 class StreamNamespace(AsyncNamespace, Generic[Stream]):
     """Serves `/<purpose>`. Each socket has one stream, which closes when the socket does.
 
@@ -51,7 +36,7 @@ class StreamNamespace(AsyncNamespace, Generic[Stream]):
         self.streams: dict[str, Stream] = {}
         self._purpose = purpose
         self._handlers: dict[str, tuple[StreamClientEvent, EventHandler[Stream]]] = {}
-        self._counters: dict[str, _EventCounter] = {}
+        self._rate_limiters: dict[str, EventRateLimiter] = {}
 
     async def open_stream(self, socket_id: str, grant: StreamGrant) -> Stream:
         """Return the stream of a socket with a valid token, or raise ApiError to refuse it."""
@@ -85,7 +70,7 @@ class StreamNamespace(AsyncNamespace, Generic[Stream]):
             return {"error": convert_exception(error).to_dict()}
 
     def _unregister_stream(self, socket_id: str) -> Stream | None:
-        self._counters.pop(socket_id, None)
+        self._rate_limiters.pop(socket_id, None)
         return self.streams.pop(socket_id, None)
 
     async def _accept_socket(self, socket_id: str, auth: object) -> None:
@@ -96,16 +81,16 @@ class StreamNamespace(AsyncNamespace, Generic[Stream]):
         except Exception as error:
             api_error = convert_exception(error)
             raise ConnectionRefusedError(api_error.message, api_error.to_dict()) from error
-        self._counters[socket_id] = _EventCounter()
+        self._rate_limiters[socket_id] = EventRateLimiter(MAX_EVENTS_PER_SECOND, window_seconds=1)
 
     async def _handle_event(self, socket_id: str, name: str, payload: object) -> object:
         if socket_id not in self.streams:
             raise ApiError("stream_closed", "The stream is closed")
-        if self._counters[socket_id].count_event() > MAX_EVENTS_PER_SECOND:
-            message = f"The socket sent more than {MAX_EVENTS_PER_SECOND} events in a second"
-            error = ApiError("rate_limited", message, 429)
+        try:
+            self._rate_limiters[socket_id].count_event()
+        except ApiError as error:
             await self.end_stream(socket_id, error)
-            raise error
+            raise
         if name not in self._handlers:
             raise ApiError("invalid_input", f"{self.namespace} has no event {name[:50]!r}")
         event, handler = self._handlers[name]

@@ -21,7 +21,7 @@ def build_path(rule):
     return re.sub(r"<int[^>]*>", "1", re.sub(r"<(?!int)[^>]+>", str(uuid.uuid4()), rule.rule))
 
 
-def test_every_page_but_sign_in_redirects_an_anonymous_browser(
+def test_every_page_but_sign_in_and_health_redirects_an_anonymous_browser(
     console_app, anonymous_console_client
 ):
     open_endpoints = {
@@ -32,7 +32,7 @@ def test_every_page_but_sign_in_redirects_an_anonymous_browser(
         or anonymous_console_client.open(build_path(rule), method=method).location != "/sign-in"
     }
 
-    assert open_endpoints == {"sign_in", "static"}
+    assert open_endpoints == {"health", "sign_in", "static"}
 
 
 def test_app_token_does_not_open_the_console(anonymous_console_client, admin, create_token):

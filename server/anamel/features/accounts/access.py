@@ -56,6 +56,7 @@ def handle_user_event(
         @socketio.on(name)
         def call_handler(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
             try:
+                session["rate_limiter"].count_event()
                 result = handler(get_session_user(session["session_id"]), load_payload(payload))
                 commit()
                 return {"data": result_schema().dump(result) if result_schema else None}

@@ -17,6 +17,7 @@ from anamel.core.clock import get_current_time
 from anamel.core.crypto import compute_keyed_hash, encrypt_text
 from anamel.core.database import db
 from anamel.core.errors import ApiError
+from anamel.core.extensions import get_redis
 from anamel.core.tasks import enqueue_task
 from anamel.core.transactions import acquire_transaction_lock, commit
 from anamel.features.accounts.models import Language, VerificationCode
@@ -72,6 +73,8 @@ def issue_code(contact: Contact, purpose: str, language: Language) -> None:
             details={"retryAfterSeconds": delay_seconds},
         )
 
+    # Nothing recovers a lost delivery, so the request fails with 503 while the broker is down.
+    get_redis().ping()
     code = f"{secrets.randbelow(1_000_000):06d}"
     db.session.add(
         VerificationCode(

@@ -1,11 +1,14 @@
 """Authenticates socket connections."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 from flask import request, session
 from flask_socketio import ConnectionRefusedError, join_room
+from redis import RedisError
 
 from anamel.core.errors import convert_exception
+from anamel.core.event_rate import EventRateLimiter
 from anamel.core.extensions import get_redis, socketio
 from anamel.core.realtime import SIGNED_IN_ROOM, get_user_room
 from anamel.features.accounts.sessions import (
@@ -16,6 +19,9 @@ from anamel.features.accounts.sessions import (
 
 # Bounds the socket ids that a crashed process leaves in Redis.
 SOCKET_REGISTRATION_LIFETIME = timedelta(days=30)
+# Allows for the ICE candidates that a teacher sends to a full live lesson at once.
+MAX_EVENT_COUNT = 300
+EVENT_WINDOW_SECONDS = 10
 
 
 def _get_socket_id() -> str:
@@ -36,6 +42,7 @@ def authenticate_socket(auth: object = None) -> None:
         api_error = convert_exception(error)
         raise ConnectionRefusedError(api_error.message, api_error.to_dict()) from error
     session["session_id"] = session_id
+    session["rate_limiter"] = EventRateLimiter(MAX_EVENT_COUNT, EVENT_WINDOW_SECONDS)
     join_room(get_user_room(user.id))
     join_room(SIGNED_IN_ROOM)
 
@@ -43,4 +50,5 @@ def authenticate_socket(auth: object = None) -> None:
 @socketio.on("disconnect")
 def unregister_socket(_reason: str) -> None:
     if session_id := session.get("session_id"):
-        get_redis().srem(get_session_sockets_key(session_id), _get_socket_id())
+        with suppress(RedisError):
+            get_redis().srem(get_session_sockets_key(session_id), _get_socket_id())

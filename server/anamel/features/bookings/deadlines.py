@@ -34,7 +34,7 @@ ABSENCE_TIMEOUT = timedelta(minutes=15)
 IN_PERSON_COMPLETION_DELAY = timedelta(hours=24)
 REMINDER_OFFSETS = (timedelta(hours=25), timedelta(hours=1), EARLY_JOIN_PERIOD)
 
-# Below the broker's visibility timeout. Later deadlines are left to the periodic task.
+# A worker holds each delayed task in memory. Later deadlines are left to the periodic task.
 _MAX_TASK_DELAY = timedelta(minutes=45)
 
 

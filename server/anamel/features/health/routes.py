@@ -1,9 +1,7 @@
 from flask_smorest import Blueprint
-from sqlalchemy import select
 
 from anamel.core.access import allow_anonymous
-from anamel.core.database import db
-from anamel.core.extensions import get_redis
+from anamel.features.health.operations import ping_services
 
 blueprint = Blueprint("health", __name__)
 
@@ -13,5 +11,4 @@ blueprint = Blueprint("health", __name__)
 @blueprint.response(204)
 def check_health() -> None:
     """Answer 204 when PostgreSQL and Redis are reachable, otherwise 503."""
-    db.session.execute(select(1))
-    get_redis().ping()
+    ping_services()

@@ -2,8 +2,10 @@
 
 import uuid
 from collections.abc import Sequence
+from contextlib import suppress
 from datetime import datetime, timedelta
 
+from redis import RedisError
 from sqlalchemy import ColumnElement, Uuid, and_, cast, func, or_, select
 
 from anamel.core.clock import get_current_time
@@ -70,7 +72,9 @@ def _emit_presence(provider_id: uuid.UUID | str, is_available: bool) -> None:
 
 
 def publish_presence(provider: ProviderProfile) -> None:
-    _emit_presence(provider.user_id, is_provider_available(provider))
+    # A Redis outage must not roll back the caller's change, such as the settlement of a call.
+    with suppress(RedisError):
+        _emit_presence(provider.user_id, is_provider_available(provider))
 
 
 def record_heartbeat(provider: ProviderProfile) -> None:

@@ -1,0 +1,12 @@
+"""gunicorn's production settings: `gunicorn --config python:anamel.gunicorn_config`."""
+
+from anamel.core.logs import LOGGING_CONFIG
+
+logconfig_dict = LOGGING_CONFIG
+# Each signed-in phone holds a WebSocket, and the default of 1,000 would block further requests.
+worker_connections = 4000
+# Longer than the proxy's idle timeout, so that the proxy never reuses a closing connection.
+keepalive = 75
+# An open WebSocket never finishes, so every shutdown lasts this long.
+graceful_timeout = 10
+control_socket_disable = True
