@@ -6,7 +6,7 @@ from pathlib import Path
 from flask import Flask, Response
 from flask_smorest import Api
 from gevent.monkey import is_module_patched
-from redis import Redis
+from redis import BlockingConnectionPool, Redis
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from anamel.core.access import deny_undeclared_route
@@ -45,7 +45,7 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
             # Statement parameters hold codes and medical data, which must not reach the logs.
             "hide_parameters": True,
             "connect_args": {
-                "options": "-c timezone=UTC",
+                "options": "-c timezone=UTC -c jit=off",
                 "connect_timeout": 5,
                 # Without these, a query on a host that vanished blocks for about 15 minutes.
                 "keepalives_idle": 5,
@@ -60,9 +60,11 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
     )
     app.extensions["config"] = config
     app.extensions["integrations"] = integrations
-    app.extensions["redis"] = Redis.from_url(
-        config.redis_url, decode_responses=True, **REDIS_OPTIONS
+    # The default pool raises when it is exhausted, as when every socket reconnects at once.
+    redis_pool = BlockingConnectionPool.from_url(
+        config.redis_url, max_connections=100, timeout=5, decode_responses=True, **REDIS_OPTIONS
     )
+    app.extensions["redis"] = Redis(connection_pool=redis_pool)
     app.extensions["celery"] = create_celery(app, config)
 
     for module_name in ("models", "tasks", "events"):
