@@ -16,10 +16,13 @@ export function registerOpenMicrophone(): () => void {
  * It leaves the record mode that dictation sets, but keeps a call's microphone open.
  */
 export function routeAudioToLoudspeaker(): Promise<void> {
+  const isInCall = openMicrophoneCount > 0;
   return setAudioModeAsync({
     playsInSilentMode: true,
-    allowsRecording: openMicrophoneCount > 0,
+    allowsRecording: isInCall,
     shouldRouteThroughEarpiece: false,
-    interruptionMode: 'duckOthers',
+    // On iOS only a category without options resets the session's mode. Dictation leaves it at
+    // `measurement`, which plays quietly; a call must keep WebRTC's `voiceChat`.
+    interruptionMode: isInCall ? 'duckOthers' : 'doNotMix',
   });
 }

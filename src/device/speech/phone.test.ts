@@ -39,6 +39,14 @@ test('playback mode is set before the engine speaks', async () => {
   expect(Speech.speak).not.toHaveBeenCalled();
 });
 
+test("speech outside a call resets dictation's session mode", () => {
+  speechAdapter.speak(createUtterance());
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ interruptionMode: 'doNotMix' }),
+  );
+});
+
 test('Android gets the language without its region', async () => {
   speechAdapter.speak(createUtterance());
   await flushPromises();
