@@ -7,6 +7,8 @@ import {
   MediaAccessError,
 } from '@/src/device/webrtc/types';
 
+import { useIsAppInForeground } from './useIsScreenActive';
+
 interface MediaState {
   localMedia?: LocalMedia;
   failure?: MediaAccessError['reason'];
@@ -43,6 +45,7 @@ export function useCallMedia(isEnabled: boolean): CallMedia {
   const [state, setState] = useState(INITIAL_STATE);
   const [attemptIndex, setAttemptIndex] = useState(0);
   const { localMedia, isMuted, facing } = state;
+  const isAppInForeground = useIsAppInForeground();
 
   useEffect(() => {
     if (!isEnabled) {
@@ -65,6 +68,11 @@ export function useCallMedia(isEnabled: boolean): CallMedia {
   useEffect(() => {
     localMedia?.setMicrophoneEnabled(!isMuted);
   }, [localMedia, isMuted]);
+
+  // Android takes the camera from a background app, and react-native-webrtc does not reopen it.
+  useEffect(() => {
+    localMedia?.setCameraEnabled(isAppInForeground);
+  }, [localMedia, isAppInForeground]);
 
   return {
     ...state,
