@@ -81,7 +81,12 @@ export function RootNavigator() {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, contentStyle: { direction } }}
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { direction },
+          // iOS 26 otherwise takes any horizontal drag, such as on a slider, as a swipe back.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {renderScreens(SCREENS_BY_STAGE[stage])}
         {renderScreens(PUBLIC_SCREENS)}

@@ -60,7 +60,11 @@ export function Slider({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={handleTouch}
+      onResponderGrant={(event) => {
+        handleTouch(event);
+        // Stops an enclosing ScrollView on Android from taking over the drag.
+        return true;
+      }}
       onResponderMove={handleTouch}
       style={styles.touchArea}
     >

@@ -39,15 +39,21 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInTab ? 0 : insets.bottom;
   const refresh = useAction(async () => onRefresh?.());
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be a gap above it.
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.page}
+    >
       <Column
         grow
         style={{
           paddingTop: insets.top + spacing.xs,
-          paddingBottom: isInTab ? 0 : insets.bottom,
+          paddingBottom: bottomInset,
         }}
       >
         {title !== undefined && (

@@ -57,6 +57,7 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + spacing.lg }]}
       >
         <Pressable

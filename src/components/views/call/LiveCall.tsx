@@ -96,7 +96,11 @@ export function LiveCall({
   useVibrationOnChange(isEndingSoon);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.page}
+    >
       <StatusBar style="light" />
       <Column
         grow
@@ -127,6 +131,7 @@ export function LiveCall({
           {...state}
         />
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           style={{
             flexGrow: 0,
             maxHeight: height * MAX_NOTICES_HEIGHT_FRACTION,
