@@ -38,6 +38,14 @@ if (!apiUrl || (!environment.defaultApiUrl && !apiUrl.startsWith('https://'))) {
   );
 }
 
+// Google's map view crashes the app when the manifest has no key.
+if (
+  process.env.EAS_BUILD_PLATFORM === 'android' &&
+  !process.env.GOOGLE_MAPS_API_KEY
+) {
+  throw new Error('GOOGLE_MAPS_API_KEY is required for an Android build');
+}
+
 const settings: RuntimeSettings = {
   variant,
   apiUrl,

@@ -54,6 +54,14 @@ test('a ring repeats on a high-importance vibrating channel until its timeout', 
   });
 });
 
+test('the status bar icon is the monochrome launcher icon', async () => {
+  await adapter.showNotification(RING);
+
+  expect(native.displayNotification.mock.calls[0][0].android.smallIcon).toBe(
+    'ic_launcher_monochrome',
+  );
+});
+
 test('markup in the body is shown as text', async () => {
   await adapter.showNotification({ ...RING, body: '<b>' });
 

@@ -98,6 +98,9 @@ async function showNotification({
     data,
     android: {
       channelId: channel,
+      // Android draws only an icon's alpha, so the default launcher icon would be a solid shape.
+      // Expo generates this resource from `adaptiveIcon.monochromeImage`.
+      smallIcon: 'ic_launcher_monochrome',
       pressAction: { id: 'default' },
       ...(timeoutMs && { timeoutAfter: timeoutMs }),
       ...(channel === 'rings' && {
