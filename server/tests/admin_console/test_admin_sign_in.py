@@ -65,6 +65,32 @@ def test_email_code_and_totp_sign_an_admin_in(browser, admin, pass_email_step):
     assert is_signed_in(browser)
 
 
+def test_app_code_request_does_not_replace_the_console_code(
+    browser, anonymous_client, admin, read_code, clock
+):
+    browser.submit_form("/sign-in", {"email": admin.email})
+    code = read_code(admin.email)
+    clock.shift(timedelta(minutes=1))
+    anonymous_client.post("/auth/request-code", json={"email": admin.email, "language": "en"})
+
+    browser.submit_form("/sign-in/code", {"code": code}, "/sign-in/code")
+    submit_totp(browser, create_totp(admin).now())
+
+    assert is_signed_in(browser)
+
+
+def test_app_code_request_does_not_delay_the_console_code(
+    browser, anonymous_client, admin, pass_email_step, run_tasks
+):
+    anonymous_client.post("/auth/request-code", json={"email": admin.email, "language": "en"})
+    run_tasks()
+
+    pass_email_step(browser, admin.email)
+    submit_totp(browser, create_totp(admin).now())
+
+    assert is_signed_in(browser)
+
+
 def test_email_code_alone_does_not_sign_in(browser, admin, pass_email_step):
     pass_email_step(browser, admin.email)
 
@@ -119,9 +145,10 @@ def test_unknown_email_gets_the_same_pages_and_no_code(browser, admin, task_queu
 
 def test_code_for_the_app_is_not_accepted(browser, admin, anonymous_client, read_code):
     anonymous_client.post("/auth/request-code", json={"email": admin.email, "language": "en"})
+    app_code = read_code(admin.email)
     browser.submit_form("/sign-in", {"email": admin.email})
 
-    page = browser.submit_form("/sign-in/code", {"code": read_code(admin.email)}, "/sign-in/code")
+    page = browser.submit_form("/sign-in/code", {"code": app_code}, "/sign-in/code")
 
     assert get_notices(page) == ["The code is wrong or has expired."]
 

@@ -28,12 +28,19 @@ CODE_LIFETIME = timedelta(minutes=10)
 RESEND_DELAY = timedelta(seconds=30)
 MAX_ATTEMPT_COUNT = 5
 MAX_CODE_COUNTS = {timedelta(hours=1): 5, timedelta(days=1): 15}
+ADMIN_SIGN_IN_PURPOSE = "admin-sign-in"
 
 
 @dataclass(frozen=True)
 class Contact:
     kind: Literal["phone", "email"]
     address: str
+
+
+def _compute_destination_hash(contact: Contact, purpose: str) -> str:
+    """Separate the console's codes, so that the app's routes cannot replace or exhaust them."""
+    prefix = "admin-" if purpose == ADMIN_SIGN_IN_PURPOSE else ""
+    return compute_keyed_hash(f"{prefix}code-destination", contact.address)
 
 
 def _lock_and_select_codes(destination_hash: str) -> Select[Any]:
@@ -60,7 +67,7 @@ def issue_code(contact: Contact, purpose: str, language: Language) -> None:
         raise ApiError("sms_unavailable", "No SMS sender is configured; use email")
 
     now = get_current_time()
-    destination_hash = compute_keyed_hash("code-destination", contact.address)
+    destination_hash = _compute_destination_hash(contact, purpose)
     send_times = [
         row.created_at for row in db.session.scalars(_lock_and_select_codes(destination_hash))
     ]
@@ -90,7 +97,7 @@ def issue_code(contact: Contact, purpose: str, language: Language) -> None:
 
 def consume_code(contact: Contact, purpose: str, code: str) -> None:
     """Mark the newest code of `contact` as used. A wrong `code` commits the attempt and raises."""
-    destination_hash = compute_keyed_hash("code-destination", contact.address)
+    destination_hash = _compute_destination_hash(contact, purpose)
     row = db.session.scalar(_lock_and_select_codes(destination_hash).limit(1))
     if row is None or row.is_used or row.expires_at <= get_current_time():
         raise ApiError("code_expired", f"No active code exists for this {contact.kind}")

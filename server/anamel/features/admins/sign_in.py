@@ -12,7 +12,7 @@ from anamel.core.crypto import decrypt_text
 from anamel.core.database import db
 from anamel.core.errors import ApiError, ForbiddenError
 from anamel.core.transactions import commit
-from anamel.features.accounts.codes import Contact, consume_code, issue_code
+from anamel.features.accounts.codes import ADMIN_SIGN_IN_PURPOSE, Contact, consume_code, issue_code
 from anamel.features.accounts.models import Language
 from anamel.features.admins.models import Admin, AdminSession
 from anamel.features.admins.operations import add_access_log_entry, find_admin
@@ -20,8 +20,6 @@ from anamel.features.admins.sessions import create_admin_session, revoke_admin_s
 
 MAX_TOTP_ATTEMPT_COUNT = 5
 LOCKOUT_DURATION = timedelta(minutes=15)
-
-_CODE_PURPOSE = "admin-sign-in"
 
 
 def create_totp(admin: Admin) -> pyotp.TOTP:
@@ -34,7 +32,7 @@ def request_email_code(email: str) -> None:
     admin = find_admin(email)
     if admin and admin.is_active:
         with suppress(ApiError):
-            issue_code(Contact("email", email), _CODE_PURPOSE, Language.ENGLISH)
+            issue_code(Contact("email", email), ADMIN_SIGN_IN_PURPOSE, Language.ENGLISH)
 
 
 def verify_email_code(email: str, code: str) -> str:
@@ -44,7 +42,7 @@ def verify_email_code(email: str, code: str) -> str:
     if admin is None or not admin.is_active:
         raise refusal
     try:
-        consume_code(Contact("email", email), _CODE_PURPOSE, code)
+        consume_code(Contact("email", email), ADMIN_SIGN_IN_PURPOSE, code)
     except ApiError as error:
         raise refusal from error
     if admin.enrollment_deadline and admin.enrollment_deadline <= get_current_time():
