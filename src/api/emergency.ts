@@ -9,7 +9,10 @@ export function fetchMedicalCard(): Promise<Schemas['StoredMedicalCard']> {
 export function sendMedicalCard(
   body: Schemas['MedicalCard'],
 ): Promise<Schemas['StoredMedicalCard']> {
-  return callApi((client) => client.PUT('/me/medical-card', { body }));
+  const editAgeMs = Math.max(Date.now() - body.updatedAtMs, 0);
+  return callApi((client) =>
+    client.PUT('/me/medical-card', { body, params: { query: { editAgeMs } } }),
+  );
 }
 
 export function fetchEmergencySettings(): Promise<

@@ -82,3 +82,17 @@ def test_data_erasure_removes_the_card(client, user):
     commit()
 
     assert client.get(PATH).json == {"card": None}
+
+
+def test_edit_from_before_data_erasure_is_not_stored(client):
+    client.delete("/me/data")
+
+    response = client.put(f"{PATH}?editAgeMs=3600000", json=build_card(2**52))
+
+    assert response.json == {"card": None}
+
+
+def test_edit_after_data_erasure_is_stored_whatever_the_phone_clock(client):
+    client.delete("/me/data")
+
+    assert client.put(f"{PATH}?editAgeMs=0", json=build_card(1)).json == {"card": build_card(1)}

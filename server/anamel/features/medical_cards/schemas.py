@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from anamel.core.schemas import PhoneField, ResponseSchema, TextField
+from anamel.core.schemas import PhoneField, RequestSchema, ResponseSchema, TextField
 
 BLOOD_TYPES = ["O+", "A+", "B+", "AB+", "O-", "A-", "B-", "AB-"]
 MAX_ENTRY_COUNT = 20
@@ -29,6 +29,13 @@ class MedicalDetailsSchema(ResponseSchema):
 class MedicalCardSchema(ResponseSchema):
     details = fields.Nested(MedicalDetailsSchema)
     updated_at_ms = fields.Integer(validate=validate.Range(min=0, max=MAX_SAFE_INTEGER))
+
+
+class MedicalCardEditQuerySchema(RequestSchema):
+    edit_age_ms = fields.Integer(
+        validate=validate.Range(min=0, max=MAX_SAFE_INTEGER),
+        metadata={"description": "The time since the edit. The default is 0."},
+    )
 
 
 class StoredMedicalCardSchema(ResponseSchema):
