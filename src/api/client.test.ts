@@ -44,5 +44,8 @@ test('a 401 reports the refused token', async () => {
 
   await fetchProfile().catch(() => undefined);
 
-  expect(onUnauthorized).toHaveBeenCalledWith('token');
+  expect(onUnauthorized).toHaveBeenCalledWith(
+    'token',
+    expect.objectContaining({ code: 'unauthorized' }),
+  );
 });

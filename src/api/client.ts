@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import { getConnection } from './connection';
-import { ApiError, createResponseError } from './errors';
+import { ApiError, createResponseError, parseResponseError } from './errors';
 import type { components, paths } from './schema';
 
 export type Schemas = components['schemas'];
@@ -24,7 +24,7 @@ async function sendRequest(
     // The body is read here so that the timeout covers it.
     const body = await response.text();
     if (response.status === 401 && token) {
-      onUnauthorized(token);
+      onUnauthorized(token, parseResponseError(body, response.status));
     }
     return new Response(body || null, { status: response.status });
   } catch (error) {

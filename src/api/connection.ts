@@ -1,5 +1,7 @@
 import type { ManagerOptions, Socket, SocketOptions } from 'socket.io-client';
 
+import type { ApiError } from './errors';
+
 /** How the app reaches its server. An entry point supplies it. */
 export interface Transport {
   baseUrl: string;
@@ -12,8 +14,8 @@ export interface Transport {
 
 export interface Connection extends Transport {
   getToken: () => string | null;
-  /** Called with the token that the server refused. */
-  onUnauthorized: (token: string) => void;
+  /** Called with the token that the server refused, and the refusal. */
+  onUnauthorized: (token: string, error: ApiError) => void;
 }
 
 let connection: Connection | undefined;

@@ -36,6 +36,15 @@ export function createResponseError(body: unknown, status: number): ApiError {
   );
 }
 
+/** Like createResponseError, for a body that is still text. */
+export function parseResponseError(text: string, status: number): ApiError {
+  try {
+    return createResponseError(JSON.parse(text), status);
+  } catch {
+    return createResponseError(undefined, status);
+  }
+}
+
 export function hasErrorCode(
   error: unknown,
   ...codes: string[]

@@ -43,7 +43,7 @@ export function openSocket(token: string): () => void {
   });
   openedSocket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
     if (error.data?.code === 'unauthorized') {
-      onUnauthorized(token);
+      onUnauthorized(token, new ApiError(error.data));
     } else if (!openedSocket.active) {
       retryTimer = setTimeout(
         () => openedSocket.connect(),

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { getConnection } from '@/src/api/connection';
-import { ApiError, createResponseError } from '@/src/api/errors';
+import { ApiError, parseResponseError } from '@/src/api/errors';
 import type { Media, UploadKind } from '@/src/api/media';
 import { getDeviceAdapters } from '@/src/device/adapters';
 import type { LocalFile, UploadRequest } from '@/src/device/media/types';
@@ -12,14 +12,6 @@ export interface MediaUpload {
   /** From 0 to 1 while a file is being sent, otherwise undefined. */
   progress: number | undefined;
   cancelUpload: () => void;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 async function postMedia(
@@ -40,11 +32,12 @@ async function postMedia(
         message: String(error),
       });
     });
-  if (status === 401 && token) {
-    onUnauthorized(token);
-  }
   if (status !== 201) {
-    throw createResponseError(parseJson(body), status);
+    const error = parseResponseError(body, status);
+    if (status === 401 && token) {
+      onUnauthorized(token, error);
+    }
+    throw error;
   }
   return JSON.parse(body);
 }

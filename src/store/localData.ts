@@ -5,7 +5,7 @@
  * - `dataDeleted`: the user chose Delete data and stays signed in.
  * - `userChanged`: another user signed in after a session expired.
  *
- * An expired session (401) erases nothing.
+ * An expired session (401) erases nothing, unless its account is deleted.
  */
 export type ErasureReason = 'signedOut' | 'dataDeleted' | 'userChanged';
 

@@ -3,6 +3,7 @@ import { persist } from 'zustand/middleware';
 
 import { revokeSession } from '@/src/api/accounts';
 import type { Schemas } from '@/src/api/client';
+import type { ApiError } from '@/src/api/errors';
 
 import { eraseLocalData, registerLocalData } from './localData';
 import { PROFILE_QUERY_KEY, writeCachedQuery } from './queryCacheStore';
@@ -36,9 +37,18 @@ export async function startSession({
   useSessionStore.setState({ token, userId: user.id });
 }
 
-/** Signs out after a 401. A late response to an earlier session's request is ignored. */
-export function expireSession(refusedToken: string): void {
-  if (useSessionStore.getState().token === refusedToken) {
+/**
+ * Signs out after a 401, and erases the phone's data only if the account is deleted.
+ * A late response to an earlier session's request is ignored.
+ */
+export function expireSession(refusedToken: string, error?: ApiError): void {
+  if (useSessionStore.getState().token !== refusedToken) {
+    return;
+  }
+  if (error?.details.isAccountDeleted) {
+    useSessionStore.setState(SIGNED_OUT);
+    void eraseLocalData('signedOut');
+  } else {
     useSessionStore.setState({ token: null });
   }
 }

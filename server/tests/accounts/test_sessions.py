@@ -13,6 +13,21 @@ def test_sign_out_revokes_the_token(client):
     assert client.get("/me").status_code == 401
 
 
+def test_revoked_token_does_not_report_a_deleted_account(client):
+    client.post("/auth/sign-out")
+
+    assert client.get("/me").json["details"] == {}
+
+
+def test_other_phone_learns_that_the_account_is_deleted(client, create_client, user):
+    other_client = create_client(user)
+
+    client.delete("/me")
+
+    response = other_client.get("/me")
+    assert (response.status_code, response.json["details"]) == (401, {"isAccountDeleted": True})
+
+
 def test_sign_out_keeps_the_other_phone_signed_in(client, create_client, user):
     other_client = create_client(user)
 

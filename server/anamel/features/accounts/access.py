@@ -14,7 +14,7 @@ from anamel.core.extensions import get_bearer_token, socketio
 from anamel.core.realtime import declare_client_event
 from anamel.core.transactions import commit, rollback
 from anamel.features.accounts.models import User
-from anamel.features.accounts.sessions import decode_session_id, get_session_user
+from anamel.features.accounts.sessions import authenticate_token, get_session_user
 
 SocketHandler = Callable[[User, Any], object]
 
@@ -24,8 +24,7 @@ def require_user(view: View) -> View:
 
     @wraps(view)
     def call_view(*arguments: object, **keywords: object) -> object:
-        g.session_id = decode_session_id(get_bearer_token())
-        g.user = get_session_user(g.session_id)
+        g.session_id, g.user = authenticate_token(get_bearer_token())
         return view(*arguments, **keywords)
 
     # flask-smorest reads this attribute when it builds the OpenAPI document.

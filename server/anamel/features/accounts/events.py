@@ -11,11 +11,7 @@ from anamel.core.errors import convert_exception
 from anamel.core.event_rate import EventRateLimiter
 from anamel.core.extensions import get_redis, socketio
 from anamel.core.realtime import SIGNED_IN_ROOM, get_user_room
-from anamel.features.accounts.sessions import (
-    decode_session_id,
-    get_session_sockets_key,
-    get_session_user,
-)
+from anamel.features.accounts.sessions import authenticate_token, get_session_sockets_key
 
 # Bounds the socket ids that a crashed process leaves in Redis.
 SOCKET_REGISTRATION_LIFETIME = timedelta(days=30)
@@ -31,8 +27,7 @@ def _get_socket_id() -> str:
 @socketio.on("connect")
 def authenticate_socket(auth: object = None) -> None:
     try:
-        session_id = decode_session_id(auth.get("token") if isinstance(auth, dict) else None)
-        user = get_session_user(session_id)
+        session_id, user = authenticate_token(auth.get("token") if isinstance(auth, dict) else None)
         key = get_session_sockets_key(session_id)
         pipeline = get_redis().pipeline()
         pipeline.sadd(key, _get_socket_id())

@@ -26,11 +26,13 @@ def create_session_token(user: User) -> str:
     return create_access_token(str(user.id), additional_claims={"jti": str(session.id)})
 
 
-def decode_session_id(token: object) -> uuid.UUID:
+def _decode_token_ids(token: object) -> tuple[uuid.UUID, uuid.UUID]:
+    """Return the session id and the user id."""
     if not isinstance(token, str) or not token:
         raise UnauthorizedError("The session token is missing")
     try:
-        return uuid.UUID(decode_request_token(token)["jti"])
+        claims = decode_request_token(token)
+        return uuid.UUID(claims["jti"]), uuid.UUID(claims["sub"])
     except (PyJWTError, JWTExtendedException, ValueError) as error:
         raise UnauthorizedError("The session token is invalid or expired") from error
 
@@ -40,6 +42,17 @@ def get_session_user(session_id: uuid.UUID) -> User:
     if user is None:
         raise UnauthorizedError(f"Session {session_id} is revoked")
     return user
+
+
+def authenticate_token(token: object) -> tuple[uuid.UUID, User]:
+    """Return the session id and its user. `details.isAccountDeleted` marks a deleted account."""
+    session_id, user_id = _decode_token_ids(token)
+    try:
+        return session_id, get_session_user(session_id)
+    except UnauthorizedError as error:
+        if db.session.get(User, user_id) is None:
+            error.details["isAccountDeleted"] = True
+        raise
 
 
 def _disconnect_sockets(session_id: uuid.UUID) -> None:
