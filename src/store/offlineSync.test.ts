@@ -1,6 +1,7 @@
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
 import { setUpApp } from '@/dev/testing/renderApp';
 
+import { enqueueMessage } from './chatStore';
 import { eraseLocalData, loadLocalData } from './localData';
 import {
   adoptGuestCard,
@@ -9,6 +10,7 @@ import {
 } from './medicalCardStore';
 import {
   hasPendingChanges,
+  hasUnsentData,
   syncOfflineData,
   useSyncErrorStore,
 } from './offlineSync';
@@ -239,6 +241,26 @@ describe('the medical card', () => {
     expect(getPhoneDetails()).toBeUndefined();
   });
 
+  test('is erased when the server reports that the account is deleted', async () => {
+    await saveMedicalCard(DETAILS);
+    api.addRoute('put', '/me/medical-card', () =>
+      createErrorResponse(401, 'unauthorized', { isAccountDeleted: true }),
+    );
+
+    await syncOfflineData();
+
+    expect(getPhoneDetails()).toBeUndefined();
+  });
+
+  test('is erased when the server drops an edit from before Delete data', async () => {
+    await saveMedicalCard(DETAILS);
+    api.addRoute('put', '/me/medical-card', () => ({ card: null }));
+
+    await syncOfflineData();
+
+    expect(getPhoneDetails()).toBeUndefined();
+  });
+
   test('is removed once another phone has deleted it', async () => {
     await saveMedicalCard(DETAILS);
     await syncOfflineData();
@@ -283,5 +305,34 @@ describe('ownership', () => {
     await syncOfflineData();
 
     expect(serverCard.updatedAtMs).toBeGreaterThan(futureTimeMs);
+  });
+});
+
+describe('the sign-out warning', () => {
+  test('is absent after a sync', async () => {
+    await saveMedicalCard(DETAILS);
+    await addPhrase('a');
+
+    await syncOfflineData();
+
+    expect(hasUnsentData()).toBe(false);
+  });
+
+  test.each([
+    ['card', () => saveMedicalCard(DETAILS)],
+    ['phrase', () => addPhrase('a')],
+  ])('covers a %s that awaits adoption', async (_name, saveRecord) => {
+    expireSession('token');
+    await saveRecord();
+
+    await startSession({ token: 'new-token', user: api.user });
+
+    expect(hasUnsentData()).toBe(true);
+  });
+
+  test('covers an unsent chat message', async () => {
+    await enqueueMessage('thread-1', 'Hello');
+
+    expect(hasUnsentData()).toBe(true);
   });
 });

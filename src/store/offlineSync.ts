@@ -6,6 +6,7 @@ import { fetchMedicalCard, sendMedicalCard } from '@/src/api/emergency';
 import { PHRASE_BATCH_SIZE, sendPhraseChanges } from '@/src/api/phrases';
 import { saveItem } from '@/src/api/savedItems';
 
+import { useChatStore } from './chatStore';
 import { registerLocalData } from './localData';
 import { useMedicalCardStore } from './medicalCardStore';
 import { type OwnedRecord, getSignedInUserId } from './ownedRecords';
@@ -53,6 +54,16 @@ export function hasPendingChanges(): boolean {
   return (
     hasPendingPhraseChanges(userId) ||
     isPending(useMedicalCardStore.getState().record, userId)
+  );
+}
+
+/** True if signing out would erase the only copy of something, including what awaits adoption. */
+export function hasUnsentData(): boolean {
+  return (
+    hasPendingChanges() ||
+    useMedicalCardStore.getState().record?.isSynced === false ||
+    usePhrasesStore.getState().records.some(({ isSynced }) => !isSynced) ||
+    useChatStore.getState().outbox.length > 0
   );
 }
 

@@ -22,7 +22,7 @@ import { Screen } from '@/src/components/blocks/Screen';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useProviderAccount } from '@/src/hooks/useProviderAccount';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
-import { hasPendingChanges } from '@/src/store/offlineSync';
+import { hasUnsentData } from '@/src/store/offlineSync';
 import { signOut } from '@/src/store/sessionStore';
 
 import { ActivityTabs } from './ActivityTabs';
@@ -142,7 +142,7 @@ export function AccountScreen() {
         confirmLabel={t('account.signOut')}
         onConfirm={signOut}
       >
-        {isSigningOut && hasPendingChanges() && (
+        {isSigningOut && hasUnsentData() && (
           <Notice tone="danger" message={t('account.signOutUnsynced')} />
         )}
       </ConfirmSheet>
