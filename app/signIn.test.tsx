@@ -36,6 +36,14 @@ test('only email is offered without an SMS sender', async () => {
   expect(screen.queryByRole('radio', { name: 'Phone' })).toBeNull();
 });
 
+test('the privacy page opens before signing in', async () => {
+  await openSignIn();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Privacy' }));
+
+  expect(await screen.findByText('Identity documents')).toBeOnTheScreen();
+});
+
 test('an invalid phone shows its error beside the field', async () => {
   await submitPhone('123');
 

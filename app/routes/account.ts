@@ -10,6 +10,7 @@ import { ErasureScreen } from '@/src/components/views/account/ErasureScreen';
 import { PrivacyScreen } from '@/src/components/views/account/PrivacyScreen';
 
 import type { FeatureRoutes } from './types';
+import { withRootRoute } from './withRootRoute';
 
 declare global {
   namespace ReactNavigation {
@@ -42,6 +43,6 @@ export const accountRoutes: FeatureRoutes = {
     Erasure: { component: ErasureScreen },
     Credits: { component: CreditsScreen },
   },
-  publicScreens: { Privacy: { component: PrivacyScreen } },
+  publicScreens: { Privacy: { component: withRootRoute(PrivacyScreen) } },
   overlays: [ErasureListener],
 };

@@ -5,6 +5,7 @@ import wavingHand from '@iconify-icons/fluent-emoji-flat/waving-hand';
 import { useNavigation } from '@react-navigation/native';
 
 import { fetchSignInMethods } from '@/src/api/accounts';
+import { Button } from '@/src/components/atoms/Button';
 import { SegmentedControl } from '@/src/components/atoms/SegmentedControl';
 import { Column } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
@@ -59,6 +60,12 @@ export function SignInScreen() {
           </Column>
         )}
       </QueryState>
+      <Button
+        variant="link"
+        isCompact
+        label={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }
