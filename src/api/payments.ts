@@ -49,6 +49,8 @@ export function fetchEarnings(
   );
 }
 
+export const EARNINGS_SUMMARY_QUERY_KEY = 'earnings/summary';
+
 export function fetchEarningsSummary(): Promise<Schemas['EarningsSummary']> {
   return callApi((client) => client.GET('/me/earnings/summary'));
 }

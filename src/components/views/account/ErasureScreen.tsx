@@ -20,6 +20,7 @@ import { Screen } from '@/src/components/blocks/Screen';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 
+import { ProviderErasureNotices } from './ProviderErasureNotices';
 import { applyErasure } from './applyErasure';
 
 const DATA_ITEMS = [
@@ -73,7 +74,10 @@ export function ErasureScreen() {
       }
     >
       {scope === 'account' ? (
-        <Notice message={t('erasure.account.bookings')} />
+        <>
+          <ProviderErasureNotices />
+          <Notice message={t('erasure.account.bookings')} />
+        </>
       ) : (
         <Illustration emoji={wastebasket} />
       )}

@@ -217,6 +217,18 @@ describe('profile', () => {
 });
 
 describe('deletion', () => {
+  test('a provider is warned about the unpaid balance and the courses', async () => {
+    api.addRoute('get', '/me/provider', () => ({
+      profile: { status: 'suspended', kinds: ['teacher'] },
+    }));
+    api.addRoute('get', '/me/earnings/summary', () => ({ unpaidAmount: 4800 }));
+
+    await openRoute('Erasure', { scope: 'account' });
+
+    expect(await screen.findByText(/We still owe you.*48\.00/)).toBeVisible();
+    expect(screen.getByText(/Your courses close/)).toBeVisible();
+  });
+
   test('a failed request is shown and leaves the user signed in', async () => {
     await openRoute('Erasure', { scope: 'account' });
     api.isReachable = false;

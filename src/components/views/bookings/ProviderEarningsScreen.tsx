@@ -6,6 +6,7 @@ import coin from '@iconify-icons/fluent-emoji-flat/coin';
 import Landmark from 'lucide-react-native/icons/landmark';
 
 import {
+  EARNINGS_SUMMARY_QUERY_KEY,
   fetchEarnings,
   fetchEarningsSummary,
   fetchPayouts,
@@ -30,12 +31,14 @@ import { invalidateQueries } from '@/src/hooks/useRevalidation';
 import { formatDate, formatPrice } from '@/src/locale/format';
 
 const TABS = ['entries', 'payouts'] as const;
-const SUMMARY_KEY = 'earnings/summary';
 const SUMMARY_HEIGHT = 170;
 
 function BalanceCard() {
   const { t } = useTranslation();
-  const { data: summary, error } = useQuery(SUMMARY_KEY, fetchEarningsSummary);
+  const { data: summary, error } = useQuery(
+    EARNINGS_SUMMARY_QUERY_KEY,
+    fetchEarningsSummary,
+  );
   if (!summary) {
     return error === undefined && <Skeleton height={SUMMARY_HEIGHT} />;
   }
@@ -64,7 +67,7 @@ function useLedger<Item>(
 ) {
   const query = usePagedQuery(key, fetchPage);
   function refresh(): Promise<unknown> {
-    invalidateQueries(SUMMARY_KEY);
+    invalidateQueries(EARNINGS_SUMMARY_QUERY_KEY);
     return query.refresh();
   }
   return { ...query, refresh };
