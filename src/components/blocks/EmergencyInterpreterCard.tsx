@@ -11,14 +11,12 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useOffers } from '@/src/hooks/useOffers';
-import { useIsSignedIn } from '@/src/store/sessionStore';
 
-/** The interpreter call of the Emergency screen. It also renders signed out and offline. */
+/** The interpreter call of the Emergency screen. It needs a session, and also renders offline. */
 export function EmergencyInterpreterCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isSignedIn = useIsSignedIn();
   const minutesLeft = useOffers().data?.emergencyMinutesLeft;
   const isFree = (minutesLeft ?? 0) >= Math.min(...CALL_BLOCK_MINUTES);
 
@@ -42,23 +40,14 @@ export function EmergencyInterpreterCard() {
           </Text>
         </Column>
       </Row>
-      {isSignedIn ? (
-        <Button
-          variant="brand"
-          label={t(isFree ? 'emergencyCall.callFree' : 'emergencyCall.call')}
-          disabled={!isOnline}
-          onPress={() =>
-            navigation.navigate('InterpreterNow', { isEmergency: true })
-          }
-        />
-      ) : (
-        <Button
-          variant="outline"
-          label={t('emergencyCall.signIn')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      )}
+      <Button
+        variant="brand"
+        label={t(isFree ? 'emergencyCall.callFree' : 'emergencyCall.call')}
+        disabled={!isOnline}
+        onPress={() =>
+          navigation.navigate('InterpreterNow', { isEmergency: true })
+        }
+      />
     </Card>
   );
 }
