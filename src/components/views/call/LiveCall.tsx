@@ -33,7 +33,7 @@ import type { ConsentProps } from './RecordingConsent';
 import { RemoteView } from './RemoteView';
 
 const EXTENSION_OFFER_MS = 60_000;
-const MAX_NOTICES_HEIGHT_FRACTION = 0.34;
+const MAX_NOTICES_HEIGHT_FRACTION = 0.45;
 
 /** Vibrates when `value` changes to a truthy one: a deaf user cannot hear a chime. */
 function useVibrationOnChange(value: unknown): void {
@@ -114,7 +114,7 @@ export function LiveCall({
           name={name}
           serverTime={serverTime}
           media={media}
-          isCompact={isTyping}
+          isCompact={isTyping || (isEndingSoon && isCaller)}
           isRecording={state.hasRecordingConsent}
           onStopRecording={() => {
             session.stopRecording();
