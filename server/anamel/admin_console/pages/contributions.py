@@ -71,7 +71,7 @@ def show_contribution(contribution_id: uuid.UUID) -> str:
         "contributions/detail.html",
         contribution=contribution,
         signs=load_signs(),
-        example_count=count_examples()[contribution.sign_id],
+        example_count=count_examples([contribution.sign_id])[contribution.sign_id],
         video_url=media and create_media_url(media),
         poster_url=media and create_poster_url(media),
         is_reviewable=is_reviewable,

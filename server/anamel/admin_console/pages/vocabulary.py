@@ -34,10 +34,11 @@ class SignFormSchema(RequestSchema):
 def list_signs() -> str:
     filters = load_query(SignFilterSchema)
     signs = vocabulary.filter_signs(vocabulary.load_signs().values(), **filters)
+    page = paginate_sequence(signs, get_page_query())
     return render_template(
         "vocabulary/list.html",
-        page=paginate_sequence(signs, get_page_query()),
-        counts=count_examples(),
+        page=page,
+        counts=count_examples(sign.id for sign in page.items),
         categories=CATEGORY_OPTIONS,
         category=filters.get("category"),
     )

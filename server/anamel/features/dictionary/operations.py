@@ -8,12 +8,16 @@ from sqlalchemy import select
 from anamel.core.database import db
 from anamel.core.pagination import Page, PageQuery
 from anamel.features.accounts.models import User
-from anamel.features.contributions.examples import count_examples, list_prompts
+from anamel.features.contributions.examples import (
+    count_examples,
+    is_sign_known,
+    list_known_signs,
+    list_prompts,
+)
 from anamel.features.contributions.models import Contribution, ContributionStatus
 from anamel.features.signs.paging import paginate_sequence
 from anamel.features.signs.vocabulary import CATEGORIES, Sign, filter_signs, get_sign, load_signs
 from anamel.recognition.animation import Animation, Keyframe, get_sign_animation
-from anamel.recognition.vocabulary import Category
 
 MAX_COMMUNITY_ANIMATION_COUNT = 3
 
@@ -38,31 +42,27 @@ class SignQuery(PageQuery, total=False):
     scope: SignScope
 
 
-def _is_known(sign: Sign, counts: Counter[str]) -> bool:
-    return counts[sign.id] > 0 or sign.category == Category.LETTERS
-
-
 def _describe_sign(sign: Sign, counts: Counter[str]) -> dict[str, object]:
     return {
         **vars(sign),
         "example_count": counts[sign.id],
-        "is_known": _is_known(sign, counts),
+        "is_known": is_sign_known(sign, counts),
         "accepts_contributions": sign.accepts_contributions,
     }
 
 
 def list_signs(user: User, query: SignQuery) -> Page:
-    counts = count_examples()
     scope = query.get("scope", SignScope.KNOWN)
     match scope:
         case SignScope.KNOWN:
-            signs = [sign for sign in load_signs().values() if _is_known(sign, counts)]
+            signs = list_known_signs()
         case SignScope.CONTRIBUTABLE:
             signs = [sign for sign in load_signs().values() if sign.accepts_contributions]
         case SignScope.NEEDED:
-            signs = list_prompts(user, counts)
+            signs = list_prompts(user)
     matches = filter_signs(signs, query.get("search", ""), query.get("category", ""))
     page = paginate_sequence(matches, query)
+    counts = count_examples(sign.id for sign in page.items)
     has_posters = scope is SignScope.KNOWN
     items = [
         {**_describe_sign(sign, counts), "poster": _find_poster(sign) if has_posters else None}
@@ -81,14 +81,13 @@ def _find_poster(sign: Sign) -> Keyframe | None:
 
 def list_categories() -> list[dict[str, object]]:
     """Return each category that has a known sign."""
-    counts = count_examples()
-    sizes = Counter(sign.category for sign in load_signs().values() if _is_known(sign, counts))
+    sizes = Counter(sign.category for sign in list_known_signs())
     return [{"category": name, "sign_count": sizes[name]} for name in CATEGORIES if sizes[name]]
 
 
 def describe_sign_with_animations(sign_id: str) -> dict[str, object]:
     sign = get_sign(sign_id)
-    return {**_describe_sign(sign, count_examples()), "animations": _list_animations(sign)}
+    return {**_describe_sign(sign, count_examples([sign.id])), "animations": _list_animations(sign)}
 
 
 def _list_animations(sign: Sign) -> list[dict[str, object]]:

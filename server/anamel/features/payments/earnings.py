@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
+from sqlalchemy import any_, func, select
 
 from anamel.core.config import get_config
 from anamel.core.database import db
@@ -116,7 +116,8 @@ def list_unpaid_providers(query: PageQuery) -> Page:
         .group_by(Earning.provider_id)
         .having(func.sum(Earning.amount) != 0)
     )
-    statement = select(User).where(User.id.in_(provider_ids))
+    # An array makes PostgreSQL use the primary key; for IN it scans every user.
+    statement = select(User).where(User.id == any_(func.array(provider_ids.scalar_subquery())))
     return paginate(statement, query, User.name, User.id, descending=False)
 
 
