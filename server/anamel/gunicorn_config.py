@@ -1,5 +1,7 @@
 """gunicorn's production settings: `gunicorn --config python:anamel.gunicorn_config`."""
 
+import gc
+
 from anamel.core.logs import LOGGING_CONFIG
 
 logconfig_dict = LOGGING_CONFIG
@@ -10,3 +12,9 @@ keepalive = 75
 # An open WebSocket never finishes, so every shutdown lasts this long.
 graceful_timeout = 10
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exempt start-up's objects from collection; scanning them stalls every request for 0.1 s."""
+    gc.collect()
+    gc.freeze()
