@@ -1,3 +1,4 @@
+import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 import {
   answerQuiz,
   createCourse,
@@ -13,7 +14,7 @@ import {
 } from './support/academy';
 import { callApi, createAccount } from './support/accounts';
 import { expect, getButton, test } from './support/fixtures';
-import { payWithCard } from './support/payments';
+import { payThroughApi, payWithCard } from './support/payments';
 
 const QUESTIONS = [
   { prompt: 'السؤال الأول', options: ['أب', 'أم'] },
@@ -86,6 +87,7 @@ test('acceptance 07 a certificate needs every lesson and a passed quiz', async (
 
 test('a teacher builds and publishes a course', async ({
   page,
+  browser,
   t,
   account,
 }) => {
@@ -102,6 +104,16 @@ test('a teacher builds and publishes a course', async ({
   await getField(page, t('quizForm.prompt')).fill('ما معنى الإشارة؟');
   await getField(page, t('quizForm.option', { number: 1 })).fill('أهلاً');
   await getField(page, t('quizForm.option', { number: 2 })).fill('شكراً');
+  await page
+    .getByRole('radio', {
+      name: t('quizForm.mediaKind.quiz_image'),
+      exact: true,
+    })
+    .click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, t('photoPicker.pick')).click();
+  await (await fileChooser).setFiles(`${ROOT_DIRECTORY}/assets/icon.png`);
+  await getVisibleText(page, t('photoPicker.uploaded')).waitFor();
   await getButton(page, t('common.save')).click();
   await expect(
     getVisibleText(page, t('quizForm.answerRequired')),
@@ -149,6 +161,19 @@ test('a teacher builds and publishes a course', async ({
     ],
     quizzes: [{ title: 'اختبار التحية', position: 1 }],
   });
+
+  await payThroughApi(
+    account,
+    await callApi(account, 'POST', `/courses/${id}/purchase`, { price: 4950 }),
+  );
+  const learnerPage = await browser.newPage();
+  await openCourse(learnerPage, t, account, { title });
+  await getRow(learnerPage, 'اختبار التحية').click();
+  const picture = learnerPage.getByRole('img', { name: 'ما معنى الإشارة؟' });
+  await expect
+    .poll(() => picture.evaluate((element) => element.naturalWidth))
+    .toBeGreaterThan(0);
+  await learnerPage.close();
 });
 
 test('a learner sees the full price, pays and is enrolled', async ({
@@ -185,6 +210,10 @@ test('a recorded sign gets feedback beside the teacher’s video', async ({
   await getButton(page, t('recorder.start')).click();
   await page.getByText(/00:28/).waitFor();
   await getButton(page, t('recorder.stop')).click();
+  await getButton(page, t('lesson.submit')).waitFor();
+  await getButton(page, t('common.back')).click();
+  await expect(getVisibleText(page, t('discardGuard.title'))).toBeVisible();
+  await getButton(page, t('common.close')).click();
   await getButton(page, t('lesson.submit')).click();
   await getRow(page, t('submission.status.submitted')).waitFor();
 
