@@ -60,6 +60,7 @@ export function TeacherLiveLesson({ lesson }: { lesson: LiveLesson }) {
               label={t('attendance.mark')}
               disabled={attendees.isReadOnly}
               onPress={() => setAttendeeToMark(attendee)}
+              style={{ maxWidth: '40%' }}
             />
           )
         }
