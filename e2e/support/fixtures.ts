@@ -3,8 +3,8 @@ import { test as base, expect } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
-import ar from '../../src/locale/ar';
-import en from '../../src/locale/en';
+import ar from '../../src/locale/ar.json';
+import en from '../../src/locale/en.json';
 import { createAccount } from './accounts';
 
 /** Opens the preview in `page`, signed in as `account` unless it is null. */

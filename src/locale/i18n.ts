@@ -5,8 +5,8 @@ import { initReactI18next } from 'react-i18next';
 
 import { type ParseKeys, createInstance } from 'i18next';
 
-import ar from './ar';
-import en from './en';
+import ar from './ar.json';
+import en from './en.json';
 
 export type Language = 'ar' | 'en';
 export type TranslationKey = ParseKeys;

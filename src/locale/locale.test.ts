@@ -1,5 +1,5 @@
-import ar from './ar';
-import en from './en';
+import ar from './ar.json';
+import en from './en.json';
 import { i18n } from './i18n';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
