@@ -8,6 +8,7 @@ from contextlib import ExitStack
 from pathlib import Path
 
 import pytest
+from celery import Celery
 
 from anamel.core.database import db
 from anamel.features.media.models import Media, MediaKind
@@ -88,6 +89,8 @@ def test_processes_serve_a_user_and_log_only_json_without_secrets(
     assert client.get(media_url).status_code == 200
     client.get("/providers?search=Fatima")
     wait_until(lambda: re.search(r"convert_media\S+ succeeded", processes["video"].read_log()))
+    with Celery(broker=environment["REDIS_URL"], set_as_current=False) as celery:
+        wait_until(lambda: len(celery.control.ping(limit=2)) == 2)
     wait_until(lambda: "beat: Starting" in processes["beat"].read_log())
 
     log = "".join(process.read_log() for process in processes.values())
