@@ -238,3 +238,12 @@ def test_booking_list_has_a_constant_query_count(client, booking, count_queries)
     create_paid_booking(client, create_available_interpreter(), 30, "remote")
 
     assert count_queries(lambda: client.get("/bookings?list=upcoming")) == expected
+
+
+def test_provider_who_declines_no_longer_sees_the_address(client, provider, provider_client):
+    booking = create_paid_booking(client, provider, 30, "in_person")
+    assert provider_client.get(f"/bookings/{booking.id}").json["address"]
+
+    provider_client.post(f"/bookings/{booking.id}/decline")
+
+    assert provider_client.get(f"/bookings/{booking.id}").json["address"] is None

@@ -77,6 +77,9 @@ def change_status(booking: Booking, status: BookingStatus) -> None:
 
 def close_booking(booking: Booking, status: BookingStatus, reason: EndReason) -> None:
     was_open = booking.is_open
+    if booking.status in (BookingStatus.QUOTED, BookingStatus.PAID):
+        # A provider who never accepted has no further use for the user's address.
+        booking.address = booking.latitude = booking.longitude = None
     change_status(booking, status)
     booking.end_reason = reason
     booking.ended_at = booking.ended_at or get_current_time()
