@@ -9,6 +9,7 @@ import {
 } from '@/src/api/contributions';
 import { Card } from '@/src/components/atoms/Card';
 import { Toggle } from '@/src/components/atoms/Toggle';
+import { DiscardGuard } from '@/src/components/blocks/DiscardGuard';
 import { SignClipRecorder } from '@/src/components/blocks/SignClipRecorder';
 
 interface ContributionFormProps {
@@ -47,6 +48,7 @@ export function ContributionForm({ signId, onSent }: ContributionFormProps) {
       isSubmitDisabled={!consent}
       processClip={processClip}
     >
+      <DiscardGuard isDirty />
       <Card padding="sm">
         <Toggle
           kind="checkbox"
