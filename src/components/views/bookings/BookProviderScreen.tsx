@@ -12,6 +12,7 @@ import { fetchProvider, findService } from '@/src/api/providers';
 import { Button } from '@/src/components/atoms/Button';
 import { Column } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ChipGroup } from '@/src/components/blocks/ChipGroup';
 import { DiscardGuard } from '@/src/components/blocks/DiscardGuard';
 import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
@@ -24,7 +25,6 @@ import { invalidateQueries } from '@/src/hooks/useRevalidation';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 import { formatDateTime } from '@/src/locale/format';
 
-import { ChipGroup } from './ChipGroup';
 import { ModePicker, SCHEDULED_MODES, SERVICE_TYPES } from './ModePicker';
 import { PinField } from './PinField';
 import { type BookingDraft, ReviewSheet } from './ReviewSheet';
@@ -151,13 +151,12 @@ export function BookProviderScreen() {
             </Column>
           )}
           <ChipGroup
+            kind="radio"
             label={t('book.duration')}
-            options={durations.map((minutes) => ({
-              value: minutes,
-              label: t('common.minutes', { count: minutes }),
-            }))}
-            value={durationMin}
-            onChange={(minutes) => {
+            values={durations}
+            selectedValues={[durationMin]}
+            getLabel={(count) => t('common.minutes', { count })}
+            onPress={(minutes) => {
               setRequestedDuration(minutes);
               setStartAt(undefined);
             }}

@@ -12,10 +12,9 @@ import {
 } from '@/src/api/providers';
 import { Button } from '@/src/components/atoms/Button';
 import { IconButton } from '@/src/components/atoms/IconButton';
+import { ChipGroup } from '@/src/components/blocks/ChipGroup';
 import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { Sheet } from '@/src/components/blocks/Sheet';
-
-import { ChipGroup } from './ChipGroup';
 
 export type Filters = Pick<
   ProviderFilters,
@@ -36,7 +35,6 @@ export function FilterButton({ filters, onChange }: FilterButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const filterCount = countFilters(filters);
-  const anyOption = { value: undefined, label: t('providerFilters.any') };
 
   return (
     <>
@@ -68,39 +66,34 @@ export function FilterButton({ filters, onChange }: FilterButtonProps) {
         }
       >
         <ChipGroup
+          kind="radio"
           label={t('providerFilters.gender')}
-          options={[
-            anyOption,
-            ...GENDERS.map((value) => ({ value, label: t(`gender.${value}`) })),
-          ]}
-          value={filters.gender}
-          onChange={(gender) => onChange({ ...filters, gender })}
-        />
-        <ChipGroup
-          label={t('providerFilters.signLanguage')}
-          options={[
-            anyOption,
-            ...SIGN_LANGUAGES.map((value) => ({
-              value,
-              label: t(`signLanguage.${value}`),
-            })),
-          ]}
-          value={filters.signLanguage}
-          onChange={(signLanguage) => onChange({ ...filters, signLanguage })}
-        />
-        <ChipGroup
-          label={t('providerFilters.spokenLanguage')}
-          options={[
-            anyOption,
-            ...SPOKEN_LANGUAGES.map((value) => ({
-              value,
-              label: t(`spokenLanguage.${value}`),
-            })),
-          ]}
-          value={filters.spokenLanguage}
-          onChange={(spokenLanguage) =>
-            onChange({ ...filters, spokenLanguage })
+          values={[undefined, ...GENDERS]}
+          selectedValues={[filters.gender]}
+          getLabel={(value) =>
+            t(value ? `gender.${value}` : 'providerFilters.any')
           }
+          onPress={(gender) => onChange({ ...filters, gender })}
+        />
+        <ChipGroup
+          kind="radio"
+          label={t('providerFilters.signLanguage')}
+          values={[undefined, ...SIGN_LANGUAGES]}
+          selectedValues={[filters.signLanguage]}
+          getLabel={(value) =>
+            t(value ? `signLanguage.${value}` : 'providerFilters.any')
+          }
+          onPress={(signLanguage) => onChange({ ...filters, signLanguage })}
+        />
+        <ChipGroup
+          kind="radio"
+          label={t('providerFilters.spokenLanguage')}
+          values={[undefined, ...SPOKEN_LANGUAGES]}
+          selectedValues={[filters.spokenLanguage]}
+          getLabel={(value) =>
+            t(value ? `spokenLanguage.${value}` : 'providerFilters.any')
+          }
+          onPress={(spokenLanguage) => onChange({ ...filters, spokenLanguage })}
         />
       </Sheet>
     </>

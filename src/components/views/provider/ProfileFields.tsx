@@ -2,9 +2,9 @@ import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { GENDERS, SIGN_LANGUAGES, SPOKEN_LANGUAGES } from '@/src/api/providers';
+import { ChipGroup } from '@/src/components/blocks/ChipGroup';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
 
-import { ChipGroup } from './ChipGroup';
 import { MAX_BIO_LENGTH, type ProfileValues, toggleValue } from './profileForm';
 
 export function LanguageFields() {

@@ -10,13 +10,13 @@ import { removeService, saveService } from '@/src/api/providerAccount';
 import { type ServiceType, findService } from '@/src/api/providers';
 import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
+import { ChipGroup } from '@/src/components/blocks/ChipGroup';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
 import { Sheet } from '@/src/components/blocks/Sheet';
 import { formatAmount, parseAmount } from '@/src/helpers/money';
 import { useAction } from '@/src/hooks/useAction';
 
-import { ChipGroup } from './ChipGroup';
 import type { ApprovedAccount } from './ProviderScreen';
 
 type MinMinutes = NonNullable<Schemas['ServiceInput']['minMinutes']>;

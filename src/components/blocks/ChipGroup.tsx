@@ -14,7 +14,7 @@ interface ChipGroupProps<Value> {
   error?: string;
 }
 
-export function ChipGroup<Value extends string | number | null>({
+export function ChipGroup<Value extends string | number | null | undefined>({
   kind,
   label,
   values,
