@@ -19,6 +19,9 @@ from anamel.features.media.inspection import open_video
 
 FRAME_RATE = 30
 AUDIO_SAMPLE_RATE = 44_100
+# FFmpeg's AVCOL_SPC_UNSPECIFIED.
+UNSPECIFIED_COLORSPACE = 2
+MIN_HD_SIZE = 720
 
 # Keyed by the counterclockwise rotation that the display matrix asks for.
 _ROTATION_FILTERS: dict[int, list[tuple[str, str | None]]] = {
@@ -155,9 +158,13 @@ def _pull_frames(graph: Graph) -> Iterator[av.VideoFrame]:
 def _build_filter_graph(frame: av.VideoFrame, options: TranscodeOptions) -> Graph:
     rotation = frame.rotation % 360
     size = (options.height, options.width) if rotation % 180 else (options.width, options.height)
+    scale_options = "flags=bilinear:out_range=tv:out_color_matrix=bt709"
+    # Players read untagged HD video as BT.709. The scaler would assume BT.601 and convert via RGB.
+    if frame.colorspace == UNSPECIFIED_COLORSPACE and min(frame.width, frame.height) >= MIN_HD_SIZE:
+        scale_options += ":in_color_matrix=bt709"
     # Scaling precedes the rotation, which then moves fewer pixels.
     filters = [
-        ("scale", f"{size[0]}:{size[1]}:flags=bilinear:out_range=tv:out_color_matrix=bt709"),
+        ("scale", f"{size[0]}:{size[1]}:{scale_options}"),
         ("format", "yuv420p"),
         *_ROTATION_FILTERS.get(rotation, []),
         ("setsar", "1"),
