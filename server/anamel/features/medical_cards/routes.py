@@ -26,7 +26,7 @@ def get_medical_card() -> dict[str, Any]:
 @blueprint.arguments(MedicalCardSchema)
 @blueprint.arguments(MedicalCardEditQuerySchema, location="query")
 @blueprint.response(200, StoredMedicalCardSchema)
-def save_medical_card(body: dict[str, Any], query: dict[str, int]) -> dict[str, Any]:
+def save_medical_card(body: dict[str, Any], query: dict[str, Any]) -> dict[str, Any]:
     """Store the card unless a later edit or deletion is stored, and return the stored one."""
     card = operations.save_medical_card(get_current_user(), **body, **query)
     commit()
