@@ -178,6 +178,8 @@ def _build_filter_graph(frame: av.VideoFrame, options: TranscodeOptions) -> Grap
         ]
 
     graph = Graph()
+    # The decoder and encoder already occupy every core, so filter threads only add waiting.
+    graph.threads = 1
     nodes = [graph.add_buffer(template=frame), *(graph.add(*entry) for entry in filters)]
     graph.link_nodes(*nodes, graph.add("buffersink"))
     if not overlay:
