@@ -10,7 +10,6 @@ import numpy as np
 from anamel.recognition.errors import InvalidVideoError
 from anamel.recognition.landmarks import Array
 
-_WEBM_SIGNATURE = b"\x1a\x45\xdf\xa3"
 _MAX_SOURCE_PIXEL_COUNT = 4096 * 4096
 _MAX_OUTPUT_SIDE = 960
 
@@ -35,10 +34,10 @@ def read_video_frames(path: Path) -> Iterator[tuple[Array, float]]:
 
 
 def _decode_frames(file: BinaryIO) -> Iterator[tuple[Array, float]]:
-    # Naming the demuxer disables probing, so a playlist cannot make FFmpeg open another address.
-    demuxer = "matroska" if file.read(4) == _WEBM_SIGNATURE else "mov"
-    file.seek(0)
-    with av.open(file, mode="r", format=demuxer) as container:
+    # Other demuxers, such as playlists, could make FFmpeg open another file or address.
+    with av.open(
+        file, mode="r", container_options={"format_whitelist": "mov,matroska"}
+    ) as container:
         if not container.streams.video:
             return
         stream = container.streams.video[0]
