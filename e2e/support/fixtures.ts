@@ -62,6 +62,9 @@ export const test = base.extend({
         animations: 'disabled',
       });
       const { violations } = await new AxeBuilder({ page: targetPage })
+        // No screen has an iframe, so axe needs no second page to merge results in.
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
         // A phone scrolls by touch and has no keyboard focus order.
         .disableRules(['scrollable-region-focusable'])
         .analyze();
