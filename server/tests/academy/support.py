@@ -20,6 +20,11 @@ def complete_lesson(client, lesson):
     return client.put(f"/lessons/{lesson.id}/completion")
 
 
+def delete_account(client, run_tasks):
+    assert client.delete("/me").status_code == 200
+    run_tasks()
+
+
 def get_enrollment(client, course):
     return client.get(f"/courses/{course.id}").json["enrollment"]
 

@@ -11,6 +11,7 @@ from tests.academy.factories import CourseFactory, VideoRowFactory
 from tests.academy.support import (
     buy_course,
     complete_lesson,
+    delete_account,
     list_certificates,
     list_notification_types,
     submit_clip,
@@ -20,11 +21,6 @@ from tests.academy.support import (
 @pytest.fixture
 def course(app):
     return CourseFactory(price=4900)
-
-
-def delete_account(client, run_tasks):
-    assert client.delete("/me").status_code == 200
-    run_tasks()
 
 
 def list_media_kinds():

@@ -8,7 +8,7 @@ from anamel.features.courses.models import Lesson, Quiz
 from anamel.features.enrollments.models import Enrollment, LessonCompletion, QuizScore
 
 
-def _lock_progress(enrollment: Enrollment) -> None:
+def lock_enrollment(enrollment: Enrollment) -> None:
     """Serialize changes, so that the last of two concurrent ones sees both."""
     db.session.execute(select(Enrollment.id).filter_by(id=enrollment.id).with_for_update())
     db.session.expire(enrollment, ["certificate_id", "completions", "quiz_scores"])
@@ -25,7 +25,7 @@ def _issue_certificate_if_earned(enrollment: Enrollment) -> None:
 
 
 def complete_lesson(enrollment: Enrollment, lesson: Lesson) -> None:
-    _lock_progress(enrollment)
+    lock_enrollment(enrollment)
     if lesson.id not in enrollment.completed_lesson_ids:
         enrollment.completions.append(LessonCompletion(lesson_id=lesson.id))
     _issue_certificate_if_earned(enrollment)
@@ -35,7 +35,7 @@ def record_quiz_score(
     enrollment: Enrollment, quiz: Quiz, correct_count: int, question_count: int
 ) -> None:
     """Keep the score if it is the learner's best for `quiz`."""
-    _lock_progress(enrollment)
+    lock_enrollment(enrollment)
     best_score = next((score for score in enrollment.quiz_scores if score.quiz_id == quiz.id), None)
     if best_score is None:
         best_score = QuizScore(quiz_id=quiz.id, quiz=quiz, correct_count=0, question_count=1)
@@ -48,5 +48,5 @@ def record_quiz_score(
 
 def reevaluate_progress(enrollment: Enrollment) -> None:
     """Issue the certificate if a change to the course left nothing for the learner to do."""
-    _lock_progress(enrollment)
+    lock_enrollment(enrollment)
     _issue_certificate_if_earned(enrollment)
