@@ -1,6 +1,7 @@
 import { type Schemas, callApi } from './client';
 import type { Payment, Price } from './payments';
 import type { paths } from './schema';
+import { recordServerTime } from './serverClock';
 
 export type Booking = Schemas['Booking'];
 export type Quote = Schemas['Quote'];
@@ -14,19 +15,6 @@ export type BlockMinutes = Schemas['ExtensionInput']['minutes'];
 export const CALL_BLOCK_MINUTES: readonly BlockMinutes[] = [5, 15, 30];
 
 const OPEN_STATUSES = ['quoted', 'paid', 'confirmed', 'in_call'];
-
-let clockOffsetMs = 0;
-
-/** Converts the phone's time to the server's, as of the last booking that was fetched. */
-export function convertToServerTime(phoneTimeMs: number): number {
-  return phoneTimeMs + clockOffsetMs;
-}
-
-function recordServerTime(booking: Booking | undefined): void {
-  if (booking) {
-    clockOffsetMs = Date.parse(booking.serverTime) - Date.now();
-  }
-}
 
 export function isBookingOpen(booking: Booking): boolean {
   return OPEN_STATUSES.includes(booking.status);
@@ -79,7 +67,9 @@ export async function fetchBookings(
   const page = await callApi((client) =>
     client.GET('/bookings', { params: { query: { list, cursor } } }),
   );
-  recordServerTime(page.items[0]);
+  if (page.items[0]) {
+    recordServerTime(page.items[0].serverTime);
+  }
   return page;
 }
 
@@ -87,7 +77,7 @@ export async function fetchBooking(bookingId: string): Promise<Booking> {
   const booking = await callApi((client) =>
     client.GET('/bookings/{booking_id}', getPathOptions(bookingId)),
   );
-  recordServerTime(booking);
+  recordServerTime(booking.serverTime);
   return booking;
 }
 

@@ -1,12 +1,10 @@
 import {
   type Booking,
   type BookingListName,
-  convertToServerTime,
   fetchBooking,
   fetchBookings,
 } from '@/src/api/bookings';
 
-import { useCurrentTime } from './useCurrentTime';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useProfile } from './useProfile';
 import { useQuery } from './useQuery';
@@ -35,11 +33,6 @@ export function useBookingList(list: BookingListName): PagedQuery<Booking> {
   );
   useSocketEvent('booking:update', query.refresh);
   return query;
-}
-
-/** Returns the server's time in milliseconds, against which a booking's times are read. */
-export function useServerTime(intervalMs?: number): number {
-  return convertToServerTime(useCurrentTime(intervalMs));
 }
 
 export function useIsProviderOf(booking: Booking): boolean {

@@ -16,7 +16,8 @@ import { Pressable } from '@/src/components/atoms/Pressable';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { canCancelBooking, canJoinBooking } from '@/src/helpers/bookingRules';
-import { useIsProviderOf, useServerTime } from '@/src/hooks/useBooking';
+import { useIsProviderOf } from '@/src/hooks/useBooking';
+import { useServerTime } from '@/src/hooks/useServerTime';
 import { formatDateTime } from '@/src/locale/format';
 import type { Tone } from '@/src/theme';
 

@@ -13,8 +13,8 @@ import { Button } from '@/src/components/atoms/Button';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { formatDuration } from '@/src/helpers/duration';
 import { useAction } from '@/src/hooks/useAction';
-import { useServerTime } from '@/src/hooks/useBooking';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
+import { useServerTime } from '@/src/hooks/useServerTime';
 import { showToast } from '@/src/store/toastStore';
 
 import { ErrorNotice } from './ErrorNotice';

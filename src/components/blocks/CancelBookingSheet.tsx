@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type Booking, cancelBooking } from '@/src/api/bookings';
 import { Notice } from '@/src/components/atoms/Notice';
 import { isCancellationFree } from '@/src/helpers/bookingRules';
-import { useIsProviderOf, useServerTime } from '@/src/hooks/useBooking';
+import { useIsProviderOf } from '@/src/hooks/useBooking';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
+import { useServerTime } from '@/src/hooks/useServerTime';
 import { formatPrice } from '@/src/locale/format';
 
 import { ConfirmSheet } from './ConfirmSheet';

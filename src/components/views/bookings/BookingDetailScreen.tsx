@@ -13,9 +13,10 @@ import { QueryState } from '@/src/components/blocks/QueryState';
 import { RatingPrompt } from '@/src/components/blocks/RatingPrompt';
 import { ReportSheet } from '@/src/components/blocks/ReportSheet';
 import { Screen } from '@/src/components/blocks/Screen';
-import { useBooking, useServerTime } from '@/src/hooks/useBooking';
+import { useBooking } from '@/src/hooks/useBooking';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
+import { useServerTime } from '@/src/hooks/useServerTime';
 
 import { BookingActions } from './BookingActions';
 import { BookingMoney } from './BookingMoney';

@@ -6,7 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { Pin, Quote, QuoteInput } from '@/src/api/bookings';
 import type { Provider } from '@/src/api/providers';
 import { Notice } from '@/src/components/atoms/Notice';
-import { useServerTime } from '@/src/hooks/useBooking';
+import { useServerTime } from '@/src/hooks/useServerTime';
 import { formatDateTime } from '@/src/locale/format';
 
 import { IconLine } from './IconLine';

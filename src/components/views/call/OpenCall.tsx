@@ -13,8 +13,8 @@ import { KeepAwake } from '@/src/components/atoms/KeepAwake';
 import { Column } from '@/src/components/atoms/Stack';
 import { ConfirmSheet } from '@/src/components/blocks/ConfirmSheet';
 import { useAction } from '@/src/hooks/useAction';
-import { useServerTime } from '@/src/hooks/useBooking';
 import { useCallMedia } from '@/src/hooks/useCallMedia';
+import { useServerTime } from '@/src/hooks/useServerTime';
 import { showToast } from '@/src/store/toastStore';
 
 import { IncomingRing } from './IncomingRing';
