@@ -14,6 +14,7 @@ from anamel.features.payments.price import Price
 
 EARLY_JOIN_PERIOD = timedelta(minutes=5)
 FREE_CANCELLATION_NOTICE = timedelta(hours=24)
+RECONNECT_TIMEOUT = timedelta(seconds=30)
 
 
 class BookingMode(StrEnum):
@@ -167,7 +168,7 @@ class Booking(Entity):
     discount: Mapped[int] = mapped_column(default=0)
     price_charged: Mapped[int]
     is_discount_eligible: Mapped[bool] = mapped_column(default=False)
-    # True while the discount is reserved, and for good once the booking has used it up.
+    # True while the discount is reserved, and permanently once the booking has used it up.
     holds_discount: Mapped[bool] = mapped_column(default=False)
     paid_amount: Mapped[int] = mapped_column(default=0)
     refunded_amount: Mapped[int] = mapped_column(default=0)
@@ -183,7 +184,7 @@ class Booking(Entity):
     user_connected_at: Mapped[datetime | None]
     provider_connected_at: Mapped[datetime | None]
     disconnected_at: Mapped[datetime | None]
-    # Whether the provider could still reach the server during the current interruption.
+    # Whether the provider reached the server within RECONNECT_TIMEOUT of `disconnected_at`.
     is_provider_reachable: Mapped[bool] = mapped_column(default=False)
     ended_at: Mapped[datetime | None]
 
@@ -226,6 +227,15 @@ class Booking(Entity):
     def call_ends_at(self) -> datetime | None:
         connected_at = self.connected_at
         return connected_at + timedelta(minutes=self.duration_min) if connected_at else None
+
+    @property
+    def reconnect_by(self) -> datetime | None:
+        return self.disconnected_at + RECONNECT_TIMEOUT if self.disconnected_at else None
+
+    @property
+    def provider_lost_at(self) -> datetime | None:
+        """Return the time from which the current interruption is attributed to the provider."""
+        return None if self.is_provider_reachable else self.reconnect_by
 
     @property
     def price(self) -> dict[str, int]:
