@@ -1,5 +1,7 @@
 """Steps that the academy's tests share."""
 
+import uuid
+
 from anamel.core.transactions import commit
 from anamel.features.media.models import MediaKind
 from anamel.features.providers.models import ProviderStatus
@@ -35,6 +37,11 @@ def list_certificates(client):
 
 def list_notification_types(client):
     return [item["type"] for item in client.get("/notifications").json["items"]]
+
+
+def send_message(socket, enrollment, text="مرحباً", message_id=None):
+    payload = {"id": message_id or uuid.uuid4(), "threadId": enrollment.id, "text": text}
+    return socket.emit("chat:message", payload)
 
 
 def start_purchase(client, course, price=None):

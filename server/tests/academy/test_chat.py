@@ -5,7 +5,7 @@ import pytest
 from anamel.core.transactions import commit
 from anamel.features.moderation.operations import block_user
 from tests.academy.factories import EnrollmentFactory
-from tests.academy.support import list_notification_types, suspend_teacher
+from tests.academy.support import list_notification_types, send_message, suspend_teacher
 from tests.support.factories import UserFactory
 
 
@@ -17,11 +17,6 @@ def learner_socket(connect_socket, user):
 @pytest.fixture
 def teacher_socket(connect_socket, course):
     return connect_socket(course.teacher)
-
-
-def send_message(socket, enrollment, text="مرحباً", message_id=None):
-    payload = {"id": message_id or uuid.uuid4(), "threadId": enrollment.id, "text": text}
-    return socket.emit("chat:message", payload)
 
 
 def list_threads(client):

@@ -88,6 +88,7 @@ def get_lesson_detail(user: User, lesson_id: uuid.UUID) -> dict[str, Any]:
     return {
         "lesson": lesson,
         "is_completed": lesson.id in enrollment.completed_lesson_ids,
+        "is_teacher_unavailable": enrollment.is_teacher_unavailable,
         "saved_item_id": db.session.scalar(select_saved_item_id),
     }
 

@@ -30,6 +30,7 @@ class QuizScoreSchema(ResponseSchema):
 
 
 class EnrollmentSchema(EnrollmentSummarySchema):
+    is_teacher_unavailable = fields.Boolean()
     quiz_scores = fields.List(fields.Nested(QuizScoreSchema))
 
 
@@ -53,6 +54,7 @@ class CourseDetailSchema(ResponseSchema):
 class LessonDetailSchema(ResponseSchema):
     lesson = fields.Nested(LessonSchema)
     is_completed = fields.Boolean()
+    is_teacher_unavailable = fields.Boolean()
     saved_item_id = fields.UUID(allow_none=True)
 
 

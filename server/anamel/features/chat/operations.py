@@ -11,7 +11,7 @@ from sqlalchemy import func, select, update
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
-from anamel.core.errors import ApiError, ConflictError, ForbiddenError, NotFoundError
+from anamel.core.errors import ApiError, ConflictError, NotFoundError
 from anamel.core.extensions import limiter
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.core.realtime import ServerEvent
@@ -19,9 +19,8 @@ from anamel.core.transactions import acquire_transaction_lock
 from anamel.features.accounts.models import User
 from anamel.features.chat.models import ChatMessage, ChatThread
 from anamel.features.chat.schemas import ChatMessageSchema
-from anamel.features.courses.access import require_teacher
+from anamel.features.courses.access import require_contact, require_teacher
 from anamel.features.enrollments.models import Enrollment
-from anamel.features.moderation.operations import is_blocked
 from anamel.features.notifications.operations import (
     LocalizedText,
     NotificationLink,
@@ -67,7 +66,11 @@ def count_unread_messages(user: User, thread_ids: Collection[uuid.UUID]) -> Coun
 
 
 def get_thread(user: User, thread_id: uuid.UUID) -> dict[str, Any]:
-    return _describe_thread(user, _get_enrollment(user, thread_id))
+    enrollment = _get_enrollment(user, thread_id)
+    return {
+        **_describe_thread(user, enrollment),
+        "is_teacher_unavailable": enrollment.is_teacher_unavailable,
+    }
 
 
 def list_teacher_threads(teacher: User, query: PageQuery) -> Page:
@@ -113,8 +116,7 @@ def send_message(
         return message
     if sender.id != enrollment.user_id:
         require_teacher(sender)
-    if is_blocked(sender.id, recipient.id):
-        raise ForbiddenError(f"A block exists in thread {thread_id}", "peer_blocked")
+    require_contact(enrollment.user_id, enrollment.course)
     if not limiter.limiter.hit(MESSAGE_RATE_LIMIT, "chat", str(sender.id)):
         raise ApiError("rate_limited", str(MESSAGE_RATE_LIMIT), HTTPStatus.TOO_MANY_REQUESTS)
 

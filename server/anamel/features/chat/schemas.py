@@ -19,13 +19,17 @@ class ChatMessageSchema(ResponseSchema):
     sent_at = fields.AwareDateTime(attribute="created_at")
 
 
-class ChatThreadSchema(ResponseSchema):
+class _ChatThreadBaseSchema(ResponseSchema):
     id = fields.UUID()
     peer = fields.Nested(CourseMemberSchema)
     course_title = fields.String()
 
 
-class ChatThreadSummarySchema(ChatThreadSchema):
+class ChatThreadSchema(_ChatThreadBaseSchema):
+    is_teacher_unavailable = fields.Boolean()
+
+
+class ChatThreadSummarySchema(_ChatThreadBaseSchema):
     last_message_text = fields.String()
     last_message_at = fields.AwareDateTime()
     unread_count = fields.Integer()

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from anamel.core.database import Base, Entity
 from anamel.features.accounts.models import User
+from anamel.features.courses.access import is_teacher_unavailable
 from anamel.features.courses.models import Course, Quiz
 
 
@@ -70,6 +71,10 @@ class Enrollment(Entity):
     )
 
     @property
+    def is_teacher_unavailable(self) -> bool:
+        return is_teacher_unavailable(self.user_id, self.course)
+
+    @property
     def completed_lesson_ids(self) -> set[uuid.UUID]:
         return {completion.lesson_id for completion in self.completions}
 
@@ -88,3 +93,5 @@ class CoursePurchase(Entity):
     course_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("courses.id", ondelete="CASCADE"), index=True
     )
+
+    course: Mapped[Course] = relationship()

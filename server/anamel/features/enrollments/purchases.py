@@ -5,13 +5,17 @@ import uuid
 from sqlalchemy import select
 
 from anamel.core.database import db
-from anamel.core.errors import ConflictError, ForbiddenError, NotFoundError
+from anamel.core.errors import ConflictError, NotFoundError
 from anamel.features.accounts.models import User
-from anamel.features.courses.access import find_listed_course, lock_course
+from anamel.features.courses.access import (
+    find_listed_course,
+    has_approved_teacher,
+    lock_course,
+    require_contact,
+)
 from anamel.features.courses.models import Course
 from anamel.features.enrollments.access import find_enrollment
 from anamel.features.enrollments.models import CoursePurchase, Enrollment
-from anamel.features.moderation.operations import is_blocked
 from anamel.features.notifications.operations import (
     LocalizedText,
     NotificationLink,
@@ -46,8 +50,7 @@ def _lock_course_on_sale(learner: User, course_id: uuid.UUID, expected_price: in
         raise NotFoundError("Course", course_id)
     if course.teacher_id == learner.id:
         raise ConflictError("own_course", f"The user teaches course {course_id}")
-    if is_blocked(learner.id, course.teacher_id):
-        raise ForbiddenError(f"A block exists with the teacher of {course_id}", "peer_blocked")
+    require_contact(learner.id, course)
     if course.price != expected_price:
         message = f"The price is {course.price}, not {expected_price}"
         raise ConflictError("price_changed", message)
@@ -100,16 +103,17 @@ def lock_purchase(purchase_id: uuid.UUID) -> None:
 
 
 def fulfil_purchase(payment: Payment) -> None:
-    """Enrol the payer, or refund if the course went or became free and was joined meanwhile."""
+    """Enrol the payer, or refund if the course or its teacher is gone, or the payer is enrolled."""
     purchase = db.session.get(CoursePurchase, payment.subject_id)
     if (
         not purchase
         or not purchase.user_id
+        or not has_approved_teacher(purchase.course)
         or find_enrollment(purchase.user_id, purchase.course_id)
     ):
         refund_payment(payment, RefundReason.CANCELLED)
         return
-    course = db.session.get_one(Course, purchase.course_id)
+    course = purchase.course
     _create_enrollment(db.session.get_one(User, purchase.user_id), course)
     record_earning(
         course.teacher_id,

@@ -10,7 +10,7 @@ from anamel.core.database import db
 from anamel.core.errors import ConflictError, ForbiddenError
 from anamel.core.realtime import ServerEvent
 from anamel.features.accounts.models import User
-from anamel.features.courses.access import require_teacher
+from anamel.features.courses.access import require_contact, require_teacher
 from anamel.features.courses.models import Lesson
 from anamel.features.enrollments.access import get_lesson
 from anamel.features.live_lessons.models import LiveSeat
@@ -35,6 +35,7 @@ def _list_peers(user: User, lesson: Lesson) -> Sequence[User]:
     if user.id == teacher.id:
         require_teacher(user)
         return seat_holders
+    require_contact(user.id, lesson.course)
     if user not in seat_holders:
         raise ForbiddenError(f"The user has no seat in lesson {lesson.id}", "live_seat_required")
     return [teacher]

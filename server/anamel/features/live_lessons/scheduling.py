@@ -10,6 +10,7 @@ from sqlalchemy import delete, select
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.errors import ApiError
+from anamel.features.courses.access import has_approved_teacher
 from anamel.features.courses.models import Lesson
 from anamel.features.live_lessons.models import LiveSeat
 from anamel.features.notifications.operations import (
@@ -38,6 +39,13 @@ LESSON_CANCELLED = NotificationTemplate(
     type="live_lesson_cancelled",
     title=LocalizedText(ar="أُلغي الدرس المباشر", en="A live lesson was cancelled"),
     body=LocalizedText(ar="لم يعد «{lesson}» ضمن الدورة.", en="“{lesson}” left the course."),
+)
+TEACHER_UNAVAILABLE = NotificationTemplate(
+    type="live_lesson_teacher_unavailable",
+    title=LocalizedText(ar="لن يُقام الدرس المباشر", en="A live lesson won't take place"),
+    body=LocalizedText(
+        ar="معلم «{lesson}» غير متاح.", en="The teacher of “{lesson}” is unavailable."
+    ),
 )
 
 
@@ -99,6 +107,10 @@ def send_due_reminders() -> None:
     )
     for lesson in db.session.scalars(statement.with_for_update(skip_locked=True)).all():
         lesson.is_reminder_sent = True
-        if get_phase(lesson) is LivePhase.OPEN:
-            user_ids = [lesson.course.teacher_id, *list_seat_holder_ids(lesson)]
-            _notify_users(user_ids, LESSON_STARTING, lesson)
+        if get_phase(lesson) is not LivePhase.OPEN:
+            continue
+        seat_holder_ids = list_seat_holder_ids(lesson)
+        if has_approved_teacher(lesson.course):
+            _notify_users([lesson.course.teacher_id, *seat_holder_ids], LESSON_STARTING, lesson)
+        else:
+            _notify_users(seat_holder_ids, TEACHER_UNAVAILABLE, lesson)

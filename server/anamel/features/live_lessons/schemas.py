@@ -20,6 +20,7 @@ class LiveLessonSchema(ResponseSchema):
     free_seat_count = fields.Integer()
     has_seat = fields.Boolean()
     is_completed = fields.Boolean()
+    is_teacher_unavailable = fields.Boolean()
     enrollment_id = fields.UUID(allow_none=True, metadata={"description": "Null for the teacher."})
 
 

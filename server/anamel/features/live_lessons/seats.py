@@ -10,14 +10,13 @@ from anamel.core.database import db
 from anamel.core.errors import ConflictError, ForbiddenError, NotFoundError
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
-from anamel.features.courses.access import lock_course
+from anamel.features.courses.access import lock_course, require_contact, require_teacher
 from anamel.features.courses.models import Lesson
 from anamel.features.enrollments.access import find_enrollment, get_lesson, require_enrollment
 from anamel.features.enrollments.models import Enrollment
 from anamel.features.enrollments.progress import complete_lesson
 from anamel.features.live_lessons.models import SEAT_COUNT, LiveSeat
 from anamel.features.live_lessons.scheduling import LivePhase, get_phase, list_seat_holder_ids
-from anamel.features.moderation.operations import is_blocked
 
 
 def get_live_lesson(user: User, lesson_id: uuid.UUID) -> dict[str, Any]:
@@ -31,6 +30,7 @@ def get_live_lesson(user: User, lesson_id: uuid.UUID) -> dict[str, Any]:
         "free_seat_count": SEAT_COUNT - len(seat_holder_ids),
         "has_seat": user.id in seat_holder_ids,
         "is_completed": enrollment is not None and lesson.id in enrollment.completed_lesson_ids,
+        "is_teacher_unavailable": enrollment is not None and enrollment.is_teacher_unavailable,
         "enrollment_id": enrollment and enrollment.id,
     }
 
@@ -38,8 +38,7 @@ def get_live_lesson(user: User, lesson_id: uuid.UUID) -> dict[str, Any]:
 def reserve_seat(learner: User, lesson_id: uuid.UUID) -> dict[str, Any]:
     lesson = get_lesson(lesson_id, is_live=True)
     require_enrollment(learner, lesson.course_id)
-    if is_blocked(learner.id, lesson.course.teacher_id):
-        raise ForbiddenError(f"A block exists with the teacher of {lesson_id}", "peer_blocked")
+    require_contact(learner.id, lesson.course)
     if get_phase(lesson) is LivePhase.ENDED:
         raise ConflictError("live_lesson_closed", f"Live lesson {lesson_id} has ended")
     lock_course(lesson.course_id)
@@ -60,6 +59,7 @@ def _get_own_lesson(teacher: User, lesson_id: uuid.UUID) -> Lesson:
     lesson = get_lesson(lesson_id, is_live=True)
     if lesson.course.teacher_id != teacher.id:
         raise ForbiddenError(f"User {teacher.id} does not teach lesson {lesson_id}")
+    require_teacher(teacher)
     return lesson
 
 

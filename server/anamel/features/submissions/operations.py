@@ -8,12 +8,11 @@ from anamel.core.database import db
 from anamel.core.errors import ApiError, ForbiddenError, NotFoundError
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
-from anamel.features.courses.access import require_teacher
+from anamel.features.courses.access import require_contact, require_teacher
 from anamel.features.enrollments.access import get_lesson, require_enrollment
 from anamel.features.media.deletion import delete_media
 from anamel.features.media.models import MediaKind
 from anamel.features.media.operations import claim_media
-from anamel.features.moderation.operations import is_blocked
 from anamel.features.notifications.operations import (
     LocalizedText,
     NotificationLink,
@@ -37,8 +36,6 @@ FEEDBACK_RECEIVED = NotificationTemplate(
 def _notify_peer(sender: User, submission: Submission, template: NotificationTemplate) -> None:
     learner_id = submission.enrollment.user_id
     recipient_id = submission.teacher_id if sender.id == learner_id else learner_id
-    if is_blocked(sender.id, recipient_id):
-        raise ForbiddenError(f"A block exists with user {recipient_id}", "peer_blocked")
     send_notification(
         recipient_id,
         template,
@@ -57,6 +54,7 @@ def create_submission(learner: User, lesson_id: uuid.UUID, video_id: uuid.UUID) 
     video = claim_media(learner, video_id, MediaKind.SUBMISSION)
     if submission := db.session.scalar(select(Submission).filter_by(video_id=video_id)):
         return submission
+    require_contact(learner.id, enrollment.course)
 
     teacher_id = enrollment.course.teacher_id
     submission = Submission(
@@ -98,6 +96,7 @@ def give_feedback(
     submission = get_submission(teacher, submission_id)
     if submission.teacher_id != teacher.id:
         raise ForbiddenError(f"Only the teacher reviews submission {submission_id}")
+    require_contact(submission.enrollment.user_id, submission.enrollment.course)
     if not text and video_id is None:
         raise ApiError("feedback_empty", "Feedback needs text or videoId")
 

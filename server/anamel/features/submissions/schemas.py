@@ -32,6 +32,7 @@ class SubmissionSummarySchema(ResponseSchema):
 
 class SubmissionSchema(SubmissionSummarySchema):
     enrollment_id = fields.UUID()
+    is_teacher_unavailable = fields.Boolean(attribute="enrollment.is_teacher_unavailable")
     teacher = fields.Nested(CourseMemberSchema, attribute="enrollment.course.teacher")
     lesson = fields.Nested(LessonSchema)
     video = fields.Nested(MediaLinkSchema)
