@@ -2,10 +2,9 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from anamel.core.database import Base, Entity
-from anamel.features.enrollments.models import Enrollment
 
 
 class ChatThread(Base):
@@ -20,8 +19,6 @@ class ChatThread(Base):
     teacher_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     last_message_at: Mapped[datetime]
     last_message_text: Mapped[str]
-
-    enrollment: Mapped[Enrollment] = relationship(lazy="selectin")
 
 
 class ChatMessage(Entity):

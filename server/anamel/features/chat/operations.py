@@ -7,7 +7,8 @@ from http import HTTPStatus
 from typing import Any
 
 from limits import RateLimitItemPerMinute
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy.orm import Bundle
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
@@ -20,6 +21,7 @@ from anamel.features.accounts.models import User
 from anamel.features.chat.models import ChatMessage, ChatThread
 from anamel.features.chat.schemas import ChatMessageSchema
 from anamel.features.courses.access import require_contact, require_teacher
+from anamel.features.courses.models import Course
 from anamel.features.enrollments.models import Enrollment
 from anamel.features.notifications.operations import (
     LocalizedText,
@@ -50,16 +52,14 @@ def _get_peer(user: User, enrollment: Enrollment) -> User:
     return enrollment.course.teacher if user.id == enrollment.user_id else enrollment.user
 
 
-def _describe_thread(user: User, enrollment: Enrollment) -> dict[str, Any]:
-    peer = _get_peer(user, enrollment)
-    return {"id": enrollment.id, "peer": peer, "course_title": enrollment.course.title}
+def _build_unread_condition(reader: User) -> ColumnElement[bool]:
+    return (ChatMessage.sender_id != reader.id) & ~ChatMessage.is_read
 
 
 def count_unread_messages(user: User, thread_ids: Collection[uuid.UUID]) -> Counter[uuid.UUID]:
     statement = (
         select(ChatMessage.thread_id, func.count())
-        .where(ChatMessage.thread_id.in_(thread_ids))
-        .where(ChatMessage.sender_id != user.id, ~ChatMessage.is_read)
+        .where(ChatMessage.thread_id.in_(thread_ids), _build_unread_condition(user))
         .group_by(ChatMessage.thread_id)
     )
     return Counter(dict(db.session.execute(statement).all()))
@@ -68,25 +68,35 @@ def count_unread_messages(user: User, thread_ids: Collection[uuid.UUID]) -> Coun
 def get_thread(user: User, thread_id: uuid.UUID) -> dict[str, Any]:
     enrollment = _get_enrollment(user, thread_id)
     return {
-        **_describe_thread(user, enrollment),
+        "id": enrollment.id,
+        "peer": _get_peer(user, enrollment),
+        "course_title": enrollment.course.title,
         "is_teacher_unavailable": enrollment.is_teacher_unavailable,
     }
 
 
 def list_teacher_threads(teacher: User, query: PageQuery) -> Page:
-    statement = select(ChatThread).where(ChatThread.teacher_id == teacher.id)
-    page = paginate(statement, query, ChatThread.last_message_at, ChatThread.id)
-    unread_counts = count_unread_messages(teacher, [thread.id for thread in page.items])
-    summaries = [
-        {
-            **_describe_thread(teacher, thread.enrollment),
-            "last_message_text": thread.last_message_text,
-            "last_message_at": thread.last_message_at,
-            "unread_count": unread_counts[thread.id],
-        }
-        for thread in page.items
-    ]
-    return Page(summaries, page.next_cursor)
+    """Select columns only: loading the enrolment, course and users of each thread is slower."""
+    select_unread_count = select(func.count()).where(
+        ChatMessage.thread_id == ChatThread.id, _build_unread_condition(teacher)
+    )
+    summary: Bundle[Any] = Bundle(
+        "summary",
+        ChatThread.id,
+        ChatThread.last_message_text,
+        ChatThread.last_message_at,
+        Bundle("peer", User.id, User.name),
+        Course.title.label("course_title"),
+        select_unread_count.scalar_subquery().label("unread_count"),
+    )
+    statement = (
+        select(summary)
+        .join_from(ChatThread, Enrollment)
+        .join(Enrollment.user)
+        .join(Enrollment.course)
+        .where(ChatThread.teacher_id == teacher.id)
+    )
+    return paginate(statement, query, ChatThread.last_message_at, ChatThread.id)
 
 
 def list_messages(user: User, thread_id: uuid.UUID, query: PageQuery) -> Page:
@@ -97,8 +107,7 @@ def list_messages(user: User, thread_id: uuid.UUID, query: PageQuery) -> Page:
 def mark_thread_read(user: User, thread_id: uuid.UUID) -> None:
     statement = update(ChatMessage).where(
         ChatMessage.thread_id == _get_enrollment(user, thread_id).id,
-        ChatMessage.sender_id != user.id,
-        ~ChatMessage.is_read,
+        _build_unread_condition(user),
     )
     db.session.execute(statement.values(is_read=True))
 
