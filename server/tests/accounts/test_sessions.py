@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.clients import SocketClient
 
 
@@ -19,10 +21,15 @@ def test_revoked_token_does_not_report_a_deleted_account(client):
     assert client.get("/me").json["details"] == {}
 
 
-def test_other_phone_learns_that_the_account_is_deleted(client, create_client, user):
+@pytest.mark.parametrize("has_worker_run", [False, True])
+def test_other_phone_learns_that_the_account_is_deleted(
+    client, create_client, user, run_tasks, has_worker_run
+):
     other_client = create_client(user)
 
     client.delete("/me")
+    if has_worker_run:
+        run_tasks()
 
     response = other_client.get("/me")
     assert (response.status_code, response.json["details"]) == (401, {"isAccountDeleted": True})

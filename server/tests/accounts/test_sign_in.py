@@ -87,6 +87,23 @@ def test_message_is_in_the_requested_language(anonymous_client, run_tasks, outbo
     assert outbox.list_messages(EMAIL)[0].text.startswith("Your Anamel code")
 
 
+def test_account_that_awaits_deletion_cannot_be_entered(anonymous_client, code, create_client):
+    create_client(UserFactory(email=EMAIL)).delete("/me")
+
+    assert verify_code(anonymous_client, code).json["code"] == "account_being_deleted"
+
+
+def test_code_refused_during_a_deletion_creates_a_new_account_afterwards(
+    anonymous_client, code, create_client, run_tasks
+):
+    create_client(UserFactory(email=EMAIL)).delete("/me")
+    verify_code(anonymous_client, code)
+
+    run_tasks()
+
+    assert verify_code(anonymous_client, code).json["user"]["name"] == ""
+
+
 def test_code_is_stored_hashed(code):
     row = db.session.scalars(select(VerificationCode)).one()
 

@@ -7,6 +7,7 @@ from anamel.core.database import db
 from anamel.core.transactions import commit
 from anamel.features.admins.operations import add_access_log_entry, create_admin
 from anamel.features.bookings.call_operations import end_call
+from anamel.features.bookings.offers import record_used_offers
 from anamel.features.bookings.support import grant_emergency_minutes
 from anamel.features.calls.models import Recording
 from anamel.features.invites.models import InviteRender
@@ -116,6 +117,7 @@ def create_active_user(create_client, connect_socket, time_machine):
     partner_profile = create_available_interpreter(user=partner, **profile)
     appointment = _add_sessions(user, client, partner_profile, time_machine, hours_ahead=48)
     appointment.address = MARKER
+    record_used_offers(user, "previous@example.com")
     own_profile = create_available_interpreter(user=user, bio=MARKER, **profile)
     _add_sessions(partner, partner_client, own_profile, time_machine, hours_ahead=72)
     record_payout(user.id, get_earnings_summary(user).unpaid_amount, "Transfer 1")

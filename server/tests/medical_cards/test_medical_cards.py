@@ -2,8 +2,6 @@ import pytest
 from sqlalchemy import text
 
 from anamel.core.database import db
-from anamel.core.transactions import commit
-from anamel.features.medical_cards.erasure import delete_user_data
 from tests.support.factories import UserFactory
 
 PATH = "/me/medical-card"
@@ -75,11 +73,10 @@ def test_another_user_has_no_card(client, create_client):
     assert create_client(UserFactory()).get(PATH).json == {"card": None}
 
 
-def test_data_erasure_removes_the_card(client, user):
+def test_data_erasure_removes_the_card(client):
     client.put(PATH, json=build_card())
 
-    delete_user_data(user.id)
-    commit()
+    client.delete("/me/data")
 
     assert client.get(PATH).json == {"card": None}
 

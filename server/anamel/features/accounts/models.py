@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Computed, ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from anamel.core.database import Entity
@@ -49,7 +49,15 @@ class User(Entity):
     city: Mapped[str | None]
     country_code: Mapped[str] = mapped_column(default=DEFAULT_COUNTRY_CODE)
     language: Mapped[Language] = mapped_column(default=Language.ARABIC)
+    # The time of the last Delete data. Phones erase what was entered before it.
+    data_deleted_at: Mapped[datetime | None]
+    # True from the request for Delete account until the worker deletes the row.
+    is_being_deleted: Mapped[bool] = mapped_column(server_default=false())
     search_text: Mapped[str] = mapped_column(Computed(_SEARCH_TEXT, persisted=True), deferred=True)
+
+    @property
+    def contact_addresses(self) -> list[str]:
+        return [address for address in (self.phone, self.email) if address]
 
 
 class AuthSession(Entity):

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from anamel.core.database import db
 from anamel.core.errors import ConflictError
 from anamel.features.accounts.codes import Contact, consume_code, issue_code
+from anamel.features.accounts.erasure_hooks import run_erasure_hooks
 from anamel.features.accounts.models import Language, User
 from anamel.features.accounts.sessions import create_session_token
 
@@ -30,6 +31,8 @@ def sign_in(contact: Contact, code: str, language: Language) -> Session:
     """Start a session for the owner of `contact`, creating the user on the first sign-in."""
     consume_code(contact, _SIGN_IN_PURPOSE, code)
     user = find_user_by_contact(contact) or User(**{contact.kind: contact.address})
+    if user.is_being_deleted:
+        raise ConflictError("account_being_deleted", f"User {user.id} awaits deletion; retry later")
     user.language = language
     db.session.add(user)
     db.session.flush()
@@ -54,4 +57,7 @@ def change_contact(user: User, contact: Contact, code: str) -> None:
     consume_code(contact, _get_contact_change_purpose(user), code)
     if find_user_by_contact(contact) not in (None, user):
         raise ConflictError("contact_in_use", f"The {contact.kind} belongs to another account")
+    previous_address = getattr(user, contact.kind)
+    if previous_address not in (None, contact.address):
+        run_erasure_hooks("release_user_contact", user, previous_address)
     setattr(user, contact.kind, contact.address)

@@ -61,6 +61,7 @@ class UserSchema(ResponseSchema):
     country_code = fields.String()
     language = fields.Enum(Language, by_value=True)
     created_at = fields.AwareDateTime()
+    data_deleted_at = fields.AwareDateTime(allow_none=True)
 
 
 class SessionSchema(ResponseSchema):

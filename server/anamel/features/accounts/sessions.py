@@ -50,7 +50,8 @@ def authenticate_token(token: object) -> tuple[uuid.UUID, User]:
     try:
         return session_id, get_session_user(session_id)
     except UnauthorizedError as error:
-        if db.session.get(User, user_id) is None:
+        user = db.session.get(User, user_id)
+        if user is None or user.is_being_deleted:
             error.details["isAccountDeleted"] = True
         raise
 

@@ -19,15 +19,18 @@ from anamel.features.bookings.settlement import (
 from anamel.features.bookings.transitions import lock_booking
 
 
+def release_user_contact(user: User, address: str) -> None:
+    record_used_offers(user, address)
+
+
 def delete_user_account(user_id: uuid.UUID) -> None:
     """Settle the open bookings of both sides. The rows stay, without the user or their address."""
-    user = db.session.get(User, user_id)
-    if user is None:
-        return
+    user = db.session.get_one(User, user_id)
     refund_provider_bookings(user_id)
     for booking_id in list_open_booking_ids(Booking.user_id == user_id):
         _settle_user_booking(lock_booking(booking_id))
-    record_used_offers(user)
+    for address in user.contact_addresses:
+        record_used_offers(user, address)
     statement = update(Booking).where(Booking.user_id == user_id, Booking.address.is_not(None))
     db.session.execute(statement.values(address=None, latitude=None, longitude=None))
 

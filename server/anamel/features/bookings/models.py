@@ -288,7 +288,7 @@ class EmergencyMinuteUsage(Base):
 
 
 class OfferRecord(Base):
-    """What a deleted account had used, under a keyed hash of its phone or email."""
+    """What an account had used when it gave up a phone or email, under a keyed hash of that."""
 
     __tablename__ = "offer_records"
 
@@ -297,3 +297,9 @@ class OfferRecord(Base):
     month: Mapped[date]
     monthly_minutes: Mapped[int]
     expires_at: Mapped[datetime]
+    # The account, while it exists, and its part of `monthly_minutes`. If it takes the contact
+    # back, its usage rows already count that part.
+    user_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    user_minutes: Mapped[int] = mapped_column(server_default="0")

@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import Select, case, exists, func, select
 
 from anamel.core.clock import get_current_time
 from anamel.core.crypto import compute_keyed_hash
@@ -40,19 +40,28 @@ def _get_current_month() -> date:
     return get_local_date().replace(day=1)
 
 
-def _compute_contact_hashes(user: User) -> list[str]:
-    return [compute_keyed_hash("offer", contact) for contact in (user.phone, user.email) if contact]
+def _compute_contact_hash(address: str) -> str:
+    return compute_keyed_hash("offer", address)
+
+
+def _select_used_monthly_minutes(user: User, month: date) -> Select[int]:
+    minutes = func.coalesce(func.sum(EmergencyMinuteUsage.monthly_minutes), 0)
+    return select(minutes).filter_by(user_id=user.id, month=month)
 
 
 def get_offers(user: User) -> Offers:
     month = _get_current_month()
     usage, grant = EmergencyMinuteUsage, EmergencyMinuteGrant
-    is_own_record = OfferRecord.contact_hash.in_(_compute_contact_hashes(user)) & (
+    contact_hashes = [_compute_contact_hash(address) for address in user.contact_addresses]
+    is_own_record = OfferRecord.contact_hash.in_(contact_hashes) & (
         OfferRecord.expires_at > get_current_time()
     )
+    recorded_minutes = OfferRecord.monthly_minutes - case(
+        (OfferRecord.user_id == user.id, OfferRecord.user_minutes), else_=0
+    )
     minute_statements = [
-        select(func.sum(usage.monthly_minutes)).filter_by(user_id=user.id, month=month),
-        select(func.max(OfferRecord.monthly_minutes)).filter_by(month=month).where(is_own_record),
+        _select_used_monthly_minutes(user, month),
+        select(func.max(recorded_minutes)).where(is_own_record, OfferRecord.month == month),
         select(func.sum(grant.minutes)).filter_by(user_id=user.id),
         select(func.sum(usage.granted_minutes)).filter_by(user_id=user.id),
     ]
@@ -100,18 +109,20 @@ def release_emergency_minutes(payment_id: uuid.UUID, used_minutes: int = 0) -> N
         usage.granted_minutes = min(usage.granted_minutes, used_minutes - usage.monthly_minutes)
 
 
-def record_used_offers(user: User) -> None:
-    """Keep what `user` has used, so that signing up again renews neither offer."""
+def record_used_offers(user: User, address: str) -> None:
+    """Keep what `user` has used, so that signing up again with `address` renews neither offer."""
     offers = lock_offers(user)
+    month = _get_current_month()
     monthly_minutes = MONTHLY_EMERGENCY_MINUTES - offers.monthly_minutes_left
     if offers.has_discount and monthly_minutes == 0:
         return
-    for contact_hash in _compute_contact_hashes(user):
-        record = OfferRecord(
-            contact_hash=contact_hash,
-            is_discount_used=not offers.has_discount,
-            month=_get_current_month(),
-            monthly_minutes=monthly_minutes,
-            expires_at=get_current_time() + OFFER_RECORD_RETENTION,
-        )
-        db.session.merge(record)
+    record = OfferRecord(
+        contact_hash=_compute_contact_hash(address),
+        is_discount_used=not offers.has_discount,
+        month=month,
+        monthly_minutes=monthly_minutes,
+        expires_at=get_current_time() + OFFER_RECORD_RETENTION,
+        user_id=user.id,
+        user_minutes=db.session.scalars(_select_used_monthly_minutes(user, month)).one(),
+    )
+    db.session.merge(record)

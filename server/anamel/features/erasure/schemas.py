@@ -10,3 +10,15 @@ class ErasureSchema(ResponseSchema):
     is_complete = fields.Boolean(
         metadata={"description": "If false, the server finishes the deletion by itself."}
     )
+    deleted_at = fields.AwareDateTime(allow_none=True)
+
+
+class DataDeletionSchema(ResponseSchema):
+    deleted_at = fields.AwareDateTime()
+    age_ms = fields.Integer(
+        metadata={"description": "The time since the deletion, by the server's clock."}
+    )
+
+
+class LastDataDeletionSchema(ResponseSchema):
+    deletion = fields.Nested(DataDeletionSchema, allow_none=True)

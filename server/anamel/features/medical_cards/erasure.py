@@ -1,7 +1,10 @@
 import uuid
 
-from anamel.features.medical_cards.operations import delete_medical_card
+from sqlalchemy import delete
+
+from anamel.core.database import db
+from anamel.features.medical_cards.models import MedicalCard
 
 
 def delete_user_data(user_id: uuid.UUID) -> None:
-    delete_medical_card(user_id)
+    db.session.execute(delete(MedicalCard).filter_by(user_id=user_id))

@@ -8,9 +8,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 from anamel.core.crypto import decrypt_text
 from anamel.core.database import Base
 
-# The `encrypted_details` of a row that only records the time of a deletion.
-DELETED_DETAILS = ""
-
 
 class MedicalCard(Base):
     __tablename__ = "medical_cards"
@@ -21,7 +18,6 @@ class MedicalCard(Base):
     # The JSON of MedicalDetailsSchema's fields, encrypted under DATA_KEY.
     encrypted_details: Mapped[str]
     # The phone's time of the edit. Only a greater value replaces the row.
-    # With DELETED_DETAILS, the server's time of the deletion.
     updated_at_ms: Mapped[int] = mapped_column(BigInteger)
 
     @property
