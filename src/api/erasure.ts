@@ -9,3 +9,7 @@ export function deleteData(): Promise<Erasure> {
 export function deleteAccount(): Promise<Erasure> {
   return callApi((client) => client.DELETE('/me'));
 }
+
+export function fetchDataDeletion(): Promise<Schemas['LastDataDeletion']> {
+  return callApi((client) => client.GET('/me/data-deletion'));
+}

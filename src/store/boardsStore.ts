@@ -22,6 +22,5 @@ export const useBoardsStore = create<BoardsState>()(
 
 registerLocalData({
   load: useBoardsStore.persist.rehydrate,
-  erase: (reason) =>
-    reason !== 'dataDeleted' && useBoardsStore.setState(INITIAL_STATE),
+  erase: () => useBoardsStore.setState(INITIAL_STATE),
 });

@@ -96,9 +96,5 @@ export function enqueueMessage(threadId: string, text: string): Promise<void> {
 
 registerLocalData({
   load: useChatStore.persist.rehydrate,
-  erase: (reason) => {
-    if (reason !== 'dataDeleted') {
-      useChatStore.setState(EMPTY_STATE);
-    }
-  },
+  erase: () => useChatStore.setState(EMPTY_STATE),
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { registerLocalData } from './localData';
+import { type Timestamped, addTimestamp, registerLocalData } from './localData';
 import { createPersistOptions } from './storage';
 
 export const MAX_TURN_COUNT = 100;
@@ -21,30 +21,53 @@ export interface Turn {
 
 interface ConversationState {
   /** Oldest first. */
-  turns: Turn[];
+  turns: Timestamped<Turn>[];
   drafts: Record<Side, string>;
+  /** The time of each draft's last change. */
+  draftTimesMs: Record<Side, number>;
   /** Whether the top half faces a person on the other side of the phone. */
   isRotated: boolean;
 }
 
-const EMPTY_CONVERSATION = { turns: [], drafts: { deaf: '', hearing: '' } };
+const EMPTY_CONVERSATION = {
+  turns: [],
+  drafts: { deaf: '', hearing: '' },
+  draftTimesMs: { deaf: 0, hearing: 0 },
+};
+
+/** Version 1 has no times, so its text counts as entered at the upgrade. */
+function migrateConversation(storedState: unknown): ConversationState {
+  const state = storedState as ConversationState;
+  return {
+    ...state,
+    turns: state.turns.map(addTimestamp),
+    draftTimesMs: { deaf: Date.now(), hearing: Date.now() },
+  };
+}
 
 export const useConversationStore = create<ConversationState>()(
   persist(
     (): ConversationState => ({ ...EMPTY_CONVERSATION, isRotated: true }),
-    createPersistOptions('conversation'),
+    {
+      ...createPersistOptions<ConversationState>('conversation'),
+      version: 2,
+      migrate: migrateConversation,
+    },
   ),
 );
 
 export function addTurn(turn: Omit<Turn, 'id'>): void {
   useConversationStore.setState(({ turns }) => ({
-    turns: [...turns, { ...turn, id: randomUUID() }].slice(-MAX_TURN_COUNT),
+    turns: [...turns, addTimestamp({ ...turn, id: randomUUID() })].slice(
+      -MAX_TURN_COUNT,
+    ),
   }));
 }
 
 export function setConversationDraft(side: Side, text: string): void {
-  useConversationStore.setState(({ drafts }) => ({
+  useConversationStore.setState(({ drafts, draftTimesMs }) => ({
     drafts: { ...drafts, [side]: text },
+    draftTimesMs: { ...draftTimesMs, [side]: Date.now() },
   }));
 }
 
@@ -64,4 +87,12 @@ export async function clearConversation(): Promise<void> {
 registerLocalData({
   load: useConversationStore.persist.rehydrate,
   erase: clearConversation,
+  eraseDeletedData: (deletionTimeMs) =>
+    useConversationStore.setState(({ turns, drafts, draftTimesMs }) => ({
+      turns: turns.filter((turn) => turn.enteredAtMs > deletionTimeMs),
+      drafts: {
+        deaf: draftTimesMs.deaf > deletionTimeMs ? drafts.deaf : '',
+        hearing: draftTimesMs.hearing > deletionTimeMs ? drafts.hearing : '',
+      },
+    })),
 });

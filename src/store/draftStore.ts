@@ -23,9 +23,5 @@ export function deleteDraft(key: string): void {
 
 registerLocalData({
   load: useDraftStore.persist.rehydrate,
-  erase: (reason) => {
-    if (reason !== 'dataDeleted') {
-      useDraftStore.setState({}, true);
-    }
-  },
+  erase: () => useDraftStore.setState({}, true),
 });

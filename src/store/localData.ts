@@ -2,19 +2,32 @@
 
 /**
  * - `signedOut`: the user signed out or deleted the account.
- * - `dataDeleted`: the user chose Delete data and stays signed in.
  * - `userChanged`: another user signed in after a session expired.
  *
  * An expired session (401) erases nothing, unless its account is deleted.
  */
-export type ErasureReason = 'signedOut' | 'dataDeleted' | 'userChanged';
+export type ErasureReason = 'signedOut' | 'userChanged';
 
 interface LocalData {
   load?: () => Promise<unknown> | void;
   erase?: (reason: ErasureReason) => unknown;
+  /**
+   * Follows Delete data, which this phone may learn of days later.
+   * What the user entered after `deletionTimeMs`, by the phone's clock, stays.
+   */
+  eraseDeletedData?: (deletionTimeMs: number) => unknown;
 }
 
+/** An entry that Delete data removes. */
+export type Timestamped<Entry> = Entry & { enteredAtMs: number };
+
 const registrations: LocalData[] = [];
+
+export function addTimestamp<Entry extends object>(
+  entry: Entry,
+): Timestamped<Entry> {
+  return { ...entry, enteredAtMs: Date.now() };
+}
 
 /** Each store that holds user data or is persisted calls this once, at module level. */
 export function registerLocalData(localData: LocalData): void {
@@ -27,4 +40,10 @@ export async function loadLocalData(): Promise<void> {
 
 export async function eraseLocalData(reason: ErasureReason): Promise<void> {
   await Promise.all(registrations.map(({ erase }) => erase?.(reason)));
+}
+
+export async function eraseDeletedData(deletionTimeMs: number): Promise<void> {
+  await Promise.all(
+    registrations.map((entry) => entry.eraseDeletedData?.(deletionTimeMs)),
+  );
 }

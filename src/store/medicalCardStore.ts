@@ -6,7 +6,7 @@ import type { Schemas } from '@/src/api/client';
 import type { MedicalDetails } from '@/src/api/emergency';
 
 import { chunkedSecureStorage } from './chunkedSecureStorage';
-import { registerLocalData } from './localData';
+import { type Timestamped, addTimestamp, registerLocalData } from './localData';
 import {
   type OwnedRecord,
   createEditedRecord,
@@ -21,6 +21,8 @@ interface MedicalCardState {
   record: OwnedRecord<Schemas['MedicalCard']> | null;
 }
 
+type DraftState = Timestamped<{ draft?: MedicalCardDraft }>;
+
 export const useMedicalCardStore = create<MedicalCardState>()(
   persist(
     (): MedicalCardState => ({ record: null }),
@@ -28,11 +30,16 @@ export const useMedicalCardStore = create<MedicalCardState>()(
   ),
 );
 
-export const useMedicalCardDraftStore = create<{ draft?: MedicalCardDraft }>()(
-  persist(
-    () => ({}),
-    createPersistOptions('medical-card-draft', chunkedSecureStorage),
-  ),
+export const useMedicalCardDraftStore = create<DraftState>()(
+  persist((): DraftState => ({ enteredAtMs: 0 }), {
+    ...createPersistOptions<DraftState>(
+      'medical-card-draft',
+      chunkedSecureStorage,
+    ),
+    version: 2,
+    // The draft of version 1 has no time, so it counts as entered at the upgrade.
+    migrate: (state) => addTimestamp(state as DraftState),
+  }),
 );
 
 export function useMedicalDetails(): MedicalDetails | undefined {
@@ -47,7 +54,7 @@ export async function saveMedicalCard(details: MedicalDetails): Promise<void> {
 }
 
 export function setMedicalCardDraft(draft: MedicalCardDraft | undefined): void {
-  useMedicalCardDraftStore.setState({ draft });
+  useMedicalCardDraftStore.setState(addTimestamp({ draft }));
 }
 
 /** Gives the card entered signed out to `ownerId`, in place of the one edited at `replacedTimeMs`. */
@@ -87,5 +94,15 @@ registerLocalData({
           reason === 'userChanged' && record?.ownerId === null ? record : null,
       })),
       useMedicalCardDraftStore.setState({ draft: undefined }),
+    ]),
+  eraseDeletedData: (deletionTimeMs) =>
+    Promise.all([
+      useMedicalCardStore.setState(({ record }) => ({
+        record:
+          record && record.value.updatedAtMs > deletionTimeMs ? record : null,
+      })),
+      useMedicalCardDraftStore.setState(({ draft, enteredAtMs }) => ({
+        draft: enteredAtMs > deletionTimeMs ? draft : undefined,
+      })),
     ]),
 });

@@ -2,7 +2,7 @@ import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
 import { setUpApp } from '@/dev/testing/renderApp';
 
 import { enqueueMessage } from './chatStore';
-import { eraseLocalData, loadLocalData } from './localData';
+import { eraseDeletedData, eraseLocalData, loadLocalData } from './localData';
 import {
   adoptGuestCard,
   saveMedicalCard,
@@ -217,7 +217,7 @@ describe('the medical card', () => {
     expect(useSyncErrorStore.getState().medicalCard.code).toBe('invalid_input');
   });
 
-  test.each(['signedOut', 'dataDeleted', 'userChanged'])(
+  test.each(['signedOut', 'userChanged'])(
     'leaves no trace in secure storage after the erasure %s',
     async (reason) => {
       await saveMedicalCard(DETAILS);
@@ -232,7 +232,7 @@ describe('the medical card', () => {
 
   test('is not restored by a response that follows Delete data', async () => {
     api.addRoute('get', '/me/medical-card', async () => {
-      await eraseLocalData('dataDeleted');
+      await eraseDeletedData(Infinity);
       return { card: { details: DETAILS, updatedAtMs: 1 } };
     });
 

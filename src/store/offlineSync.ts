@@ -3,10 +3,12 @@ import { create } from 'zustand';
 
 import type { Schemas } from '@/src/api/client';
 import { fetchMedicalCard, sendMedicalCard } from '@/src/api/emergency';
+import { fetchDataDeletion } from '@/src/api/erasure';
 import { PHRASE_BATCH_SIZE, sendPhraseChanges } from '@/src/api/phrases';
 import { saveItem } from '@/src/api/savedItems';
 
 import { useChatStore } from './chatStore';
+import { applyDataDeletion } from './dataDeletionStore';
 import { registerLocalData } from './localData';
 import { useMedicalCardStore } from './medicalCardStore';
 import { type OwnedRecord, getSignedInUserId } from './ownedRecords';
@@ -102,7 +104,7 @@ async function sendPendingSaves({ isCancelled }: SyncContext): Promise<void> {
     if (isCancelled()) {
       return;
     }
-    await saveItem({ kind: 'phrase', ...save });
+    await saveItem({ kind: 'phrase', refId: save.refId, text: save.text });
     usePhrasesStore.setState(({ pendingSaves }) => ({
       pendingSaves: pendingSaves.filter((otherSave) => otherSave !== save),
     }));
@@ -152,36 +154,53 @@ async function syncMedicalCard({
   }
 }
 
-async function syncPart(
-  name: keyof SyncErrors,
+async function syncDataDeletion({ isCancelled }: SyncContext): Promise<void> {
+  const { deletion } = await fetchDataDeletion();
+  if (deletion && !isCancelled()) {
+    // The age does not depend on the offset between the two clocks.
+    await applyDataDeletion(deletion.deletedAt, Date.now() - deletion.ageMs);
+  }
+}
+
+/** Returns the error of `sync`, if it failed and was not cancelled. */
+async function runSyncStep(
   sync: (context: SyncContext) => Promise<void>,
-): Promise<void> {
+): Promise<unknown> {
   const userId = getSignedInUserId();
+  if (userId === null) {
+    return undefined;
+  }
   const initialErasureCount = erasureCount;
   const isCancelled = () =>
     erasureCount !== initialErasureCount || getSignedInUserId() !== userId;
-  if (userId !== null) {
-    const error = await sync({ userId, isCancelled }).catch((reason) => reason);
-    useSyncErrorStore.setState({ [name]: isCancelled() ? undefined : error });
-  }
+  const error = await sync({ userId, isCancelled }).catch((reason) => reason);
+  return isCancelled() ? undefined : error;
+}
+
+async function runSync(): Promise<void> {
+  // Nothing is sent before the phone knows that Delete data did not remove it.
+  const deletionError = await runSyncStep(syncDataDeletion);
+  const [phrases, medicalCard] = await Promise.all(
+    [syncPhrases, syncMedicalCard].map(
+      (sync) => deletionError ?? runSyncStep(sync),
+    ),
+  );
+  useSyncErrorStore.setState({ phrases, medicalCard });
 }
 
 /** Runs after the sync in progress, if any. It never rejects: see useSyncErrorStore. */
 export function syncOfflineData(): Promise<void> {
-  waitingSync ??= lastSync.then(async () => {
+  waitingSync ??= lastSync.then(() => {
     waitingSync = undefined;
-    await Promise.all([
-      syncPart('phrases', syncPhrases),
-      syncPart('medicalCard', syncMedicalCard),
-    ]);
+    return runSync();
   });
   lastSync = waitingSync;
   return waitingSync;
 }
 
-registerLocalData({
-  erase: () => {
-    erasureCount += 1;
-    useSyncErrorStore.setState({}, true);
-  },
-});
+function cancelSync(): void {
+  erasureCount += 1;
+  useSyncErrorStore.setState({}, true);
+}
+
+registerLocalData({ erase: cancelSync, eraseDeletedData: cancelSync });

@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 
 import type { Schemas } from '@/src/api/client';
 
-import { registerLocalData } from './localData';
+import { type Timestamped, addTimestamp, registerLocalData } from './localData';
 import { type OwnedRecord, createEditedRecord } from './ownedRecords';
 import { createPersistOptions } from './storage';
 
@@ -24,7 +24,7 @@ interface PhrasesState {
   /** The deletions that the server has not confirmed. */
   deletedIds: string[];
   /** The phrases that wait to be added to the account's saved items. */
-  pendingSaves: { refId: string; text: string }[];
+  pendingSaves: Timestamped<{ refId: string; text: string }>[];
   /** The editor's unsaved input, by phrase id or NEW_PHRASE_KEY. */
   drafts: Record<string, PhraseFields | undefined>;
 }
@@ -36,8 +36,18 @@ const EMPTY_STATE: PhrasesState = {
   drafts: {},
 };
 
+/** The saves of version 1 have no time, so they count as entered at the upgrade. */
+function migratePhrases(storedState: unknown): PhrasesState {
+  const state = storedState as PhrasesState;
+  return { ...state, pendingSaves: state.pendingSaves.map(addTimestamp) };
+}
+
 export const usePhrasesStore = create<PhrasesState>()(
-  persist(() => EMPTY_STATE, createPersistOptions('phrases')),
+  persist(() => EMPTY_STATE, {
+    ...createPersistOptions<PhrasesState>('phrases'),
+    version: 2,
+    migrate: migratePhrases,
+  }),
 );
 
 export function sortRecords(records: PhraseRecord[]): PhraseRecord[] {
@@ -110,7 +120,7 @@ export function queuePhraseSave(refId: string, text: string): void {
   usePhrasesStore.setState(({ pendingSaves }) => ({
     pendingSaves: [
       ...pendingSaves.filter((save) => save.refId !== refId),
-      { refId, text },
+      addTimestamp({ refId, text }),
     ],
   }));
 }
@@ -140,14 +150,16 @@ export async function discardGuestPhrases(): Promise<void> {
 registerLocalData({
   load: usePhrasesStore.persist.rehydrate,
   erase: (reason) =>
-    usePhrasesStore.setState(({ records }) =>
-      reason === 'dataDeleted'
-        ? { pendingSaves: [] }
-        : {
-            ...EMPTY_STATE,
-            records: records.filter(
-              ({ ownerId }) => reason === 'userChanged' && ownerId === null,
-            ),
-          },
-    ),
+    usePhrasesStore.setState(({ records }) => ({
+      ...EMPTY_STATE,
+      records: records.filter(
+        ({ ownerId }) => reason === 'userChanged' && ownerId === null,
+      ),
+    })),
+  eraseDeletedData: (deletionTimeMs) =>
+    usePhrasesStore.setState(({ pendingSaves }) => ({
+      pendingSaves: pendingSaves.filter(
+        (save) => save.enteredAtMs > deletionTimeMs,
+      ),
+    })),
 });

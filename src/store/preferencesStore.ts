@@ -39,9 +39,5 @@ export function updatePreferences(changes: Partial<Preferences>): void {
 
 registerLocalData({
   load: usePreferencesStore.persist.rehydrate,
-  erase: (reason) => {
-    if (reason !== 'dataDeleted') {
-      updatePreferences({ grammaticalGender: 'masculine' });
-    }
-  },
+  erase: () => updatePreferences({ grammaticalGender: 'masculine' }),
 });

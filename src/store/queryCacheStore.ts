@@ -46,11 +46,15 @@ export function writeCachedQuery(key: string, data: unknown): void {
   useQueryCacheStore.setState({ entries: Object.fromEntries(entries) });
 }
 
+function clearQueryCache(): unknown {
+  return useQueryCacheStore.setState(({ generation }) => ({
+    entries: {},
+    generation: generation + 1,
+  }));
+}
+
 registerLocalData({
   load: useQueryCacheStore.persist.rehydrate,
-  erase: () =>
-    useQueryCacheStore.setState(({ generation }) => ({
-      entries: {},
-      generation: generation + 1,
-    })),
+  erase: clearQueryCache,
+  eraseDeletedData: clearQueryCache,
 });

@@ -5,6 +5,7 @@ import { revokeSession } from '@/src/api/accounts';
 import type { Schemas } from '@/src/api/client';
 import type { ApiError } from '@/src/api/errors';
 
+import { useDataDeletionStore } from './dataDeletionStore';
 import { eraseLocalData, registerLocalData } from './localData';
 import { PROFILE_QUERY_KEY, writeCachedQuery } from './queryCacheStore';
 import { createPersistOptions, secureStorage } from './storage';
@@ -32,6 +33,10 @@ export async function startSession({
   const previousUserId = useSessionStore.getState().userId;
   if (previousUserId !== null && previousUserId !== user.id) {
     await eraseLocalData('userChanged');
+  }
+  if (previousUserId !== user.id) {
+    // An earlier Delete data does not concern what this phone holds.
+    useDataDeletionStore.setState({ deletedAt: user.dataDeletedAt });
   }
   writeCachedQuery(PROFILE_QUERY_KEY, user);
   useSessionStore.setState({ token, userId: user.id });

@@ -21,5 +21,5 @@ export function setIsAutoSpeaking(isAutoSpeaking: boolean): void {
 
 registerLocalData({
   load: useTranslateSettingsStore.persist.rehydrate,
-  erase: (reason) => reason === 'dataDeleted' || setIsAutoSpeaking(false),
+  erase: () => setIsAutoSpeaking(false),
 });

@@ -61,6 +61,7 @@ export class FakeApi implements Transport {
     countryCode: 'AE',
     language: 'en',
     createdAt: '2027-01-01T08:00:00+00:00',
+    dataDeletedAt: null,
   };
   savedItems: Schemas['SavedItem'][] = [];
   private readonly routes: Route[] = [];
@@ -85,6 +86,7 @@ export class FakeApi implements Transport {
       '/me',
       ({ body }) => (this.user = { ...this.user, ...body }),
     );
+    this.addRoute('get', '/me/data-deletion', () => ({ deletion: null }));
     this.addRoute('get', '/saved-items', () => ({
       items: this.savedItems,
       nextCursor: null,

@@ -10,6 +10,7 @@ import roundPushpin from '@iconify-icons/fluent-emoji-flat/round-pushpin';
 import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
 import videoCamera from '@iconify-icons/fluent-emoji-flat/video-camera';
 import wastebasket from '@iconify-icons/fluent-emoji-flat/wastebasket';
+import wrappedGift from '@iconify-icons/fluent-emoji-flat/wrapped-gift';
 import wrench from '@iconify-icons/fluent-emoji-flat/wrench';
 
 import { Screen } from '@/src/components/blocks/Screen';
@@ -28,6 +29,7 @@ const TOPICS = [
   ['payments', creditCard],
   ['crashes', wrench],
   ['deletion', wastebasket],
+  ['offers', wrappedGift],
 ] as const;
 
 export function PrivacyScreen() {

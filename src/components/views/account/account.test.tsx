@@ -248,6 +248,7 @@ describe('deletion', () => {
       id: 'erasure-1',
       scope: 'data',
       isComplete: true,
+      deletedAt: NOTIFICATION.createdAt,
     });
 
     expect(readCachedQuery('saved-items')).toBeUndefined();
@@ -261,6 +262,7 @@ describe('deletion', () => {
       id: 'erasure-3',
       scope: 'data',
       isComplete: true,
+      deletedAt: NOTIFICATION.createdAt,
     });
 
     expect(

@@ -18,8 +18,13 @@ import { useSocketEvent } from '@/src/hooks/useSocketEvent';
 import { registerLocalData } from '@/src/store/localData';
 import { showToast } from '@/src/store/toastStore';
 
+function clearNotificationTray(): Promise<void> {
+  return getDeviceAdapters().localNotifications.cancelAllNotifications();
+}
+
 registerLocalData({
-  erase: () => getDeviceAdapters().localNotifications.cancelAllNotifications(),
+  erase: clearNotificationTray,
+  eraseDeletedData: clearNotificationTray,
 });
 
 /** Shows each notification that arrives over the socket, and opens the subject of a pressed one. */
