@@ -35,7 +35,7 @@ class ReceivingPeer:
         self,
         context: StreamContext,
         on_track: Callable[[MediaStreamTrack], None],
-        media_kinds: tuple[str, ...] = ("video",),
+        media_kinds: tuple[str, ...],
     ) -> None:
         self._is_candidate_allowed = context.is_candidate_allowed
         self._media_kinds = media_kinds

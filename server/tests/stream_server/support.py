@@ -5,6 +5,13 @@ import base64
 import io
 from collections import defaultdict
 
+from aiortc import (
+    AudioStreamTrack,
+    RTCConfiguration,
+    RTCPeerConnection,
+    RTCSessionDescription,
+    VideoStreamTrack,
+)
 from PIL import Image
 from socketio import AsyncClient
 
@@ -21,6 +28,18 @@ async def wait_until(condition):
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while not condition():
             await asyncio.sleep(0.01)
+
+
+async def send_media(stream, has_audio=True):
+    """Send generated audio and video, and return the connection that carries them."""
+    connection = RTCPeerConnection(RTCConfiguration(iceServers=[]))
+    if has_audio:
+        connection.addTrack(AudioStreamTrack())
+    connection.addTrack(VideoStreamTrack())
+    await connection.setLocalDescription(await connection.createOffer())
+    answer = await stream.call("stream:offer", {"sdp": connection.localDescription.sdp})
+    await connection.setRemoteDescription(RTCSessionDescription(answer["data"]["sdp"], "answer"))
+    return connection
 
 
 class StreamClient:

@@ -4,12 +4,12 @@ import asyncio
 import threading
 
 import pytest
-from aiortc import RTCConfiguration, RTCPeerConnection, RTCSessionDescription, VideoStreamTrack
 from PIL import ExifTags, Image
 
-from anamel.stream_server import namespace, translation
+from anamel.stream_server import translation
+from anamel.stream_server.app import MAX_MESSAGE_BYTES
 from anamel.stream_server.frames import MAX_JPEG_BYTES, decode_jpeg
-from tests.stream_server.support import encode_image
+from tests.stream_server.support import encode_image, send_media, wait_until
 from tests.support.factories import UserFactory
 
 BAD_FRAMES = {
@@ -86,10 +86,9 @@ async def test_frames_beyond_the_window_are_dropped_while_others_are_served(
     assert [await send for send in sends] == [{"data": None}] * 2
 
 
-async def test_event_flood_ends_only_its_own_stream(start_translation, user, monkeypatch):
+async def test_event_flood_ends_only_its_own_stream(start_translation, user):
     flooding_stream = await start_translation(user)
     other_stream = await start_translation(UserFactory())
-    monkeypatch.setattr(namespace, "MAX_EVENTS_PER_SECOND", 5)
 
     while flooding_stream.is_connected:
         await flooding_stream.emit("translate:frame", {})
@@ -99,14 +98,20 @@ async def test_event_flood_ends_only_its_own_stream(start_translation, user, mon
     assert await other_stream.send_frame() == {"data": None}
 
 
+async def test_oversized_message_closes_only_its_own_socket(start_translation, user):
+    sending_stream = await start_translation(user)
+    other_stream = await start_translation(UserFactory())
+
+    await sending_stream.emit("translate:frame", {"image": "A" * MAX_MESSAGE_BYTES, "tMs": 0})
+
+    await wait_until(lambda: not sending_stream.is_connected)
+    assert await other_stream.send_frame() == {"data": None}
+
+
 async def test_track_reaches_the_recognizer(start_translation, user):
     stream = await start_translation(user)
-    connection = RTCPeerConnection(RTCConfiguration(iceServers=[]))
-    connection.addTransceiver(VideoStreamTrack(), "sendonly")
-    await connection.setLocalDescription(await connection.createOffer())
 
-    answer = await stream.call("stream:offer", {"sdp": connection.localDescription.sdp})
-    await connection.setRemoteDescription(RTCSessionDescription(answer["data"]["sdp"], "answer"))
+    connection = await send_media(stream, has_audio=False)
 
     try:
         assert await stream.receive("translate:framing") == {"framing": "nobody"}

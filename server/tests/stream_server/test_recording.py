@@ -1,20 +1,18 @@
 import av
 import pytest
-from aiortc import (
-    AudioStreamTrack,
-    RTCConfiguration,
-    RTCPeerConnection,
-    RTCSessionDescription,
-    VideoStreamTrack,
-)
 
 from anamel.core.transactions import commit
-from anamel.features.calls import operations
-from anamel.features.calls.recordings import create_recording_access, list_booking_recordings
-from anamel.features.media.storage import get_media_path, get_temporary_root
+from anamel.features.calls.models import Recording
+from anamel.features.calls.recordings import (
+    create_recording_access,
+    delete_recordings,
+    list_booking_recordings,
+)
+from anamel.features.media.storage import get_media_path
 from tests.bookings.support import create_connected_call
+from tests.calls.recording_support import count_fragments, set_consent
 from tests.providers.factories import create_available_interpreter
-from tests.stream_server.support import wait_until
+from tests.stream_server.support import send_media, wait_until
 
 
 @pytest.fixture
@@ -25,27 +23,12 @@ def booking(client):
     return booking
 
 
-def set_consent(user, booking, consents):
-    operations.join_call(user, booking.id, consents)
-    commit()
-
-
-async def send_media(stream):
-    connection = RTCPeerConnection(RTCConfiguration(iceServers=[]))
-    connection.addTrack(AudioStreamTrack())
-    connection.addTrack(VideoStreamTrack())
-    await connection.setLocalDescription(await connection.createOffer())
-    answer = await stream.call("stream:offer", {"sdp": connection.localDescription.sdp})
-    await connection.setRemoteDescription(RTCSessionDescription(answer["data"]["sdp"], "answer"))
-    return connection
-
-
 async def test_withdrawn_consent_ends_the_stream_and_keeps_the_earlier_part(
     connect_stream, booking, user
 ):
     stream = await connect_stream(create_recording_access(user, booking.id).token, "/recording")
     connection = await send_media(stream)
-    await wait_until(lambda: any(get_temporary_root().glob("*/recording.mp4")))
+    await wait_until(lambda: count_fragments() > 0)
 
     set_consent(booking.provider, booking, False)
 
@@ -55,6 +38,18 @@ async def test_withdrawn_consent_ends_the_stream_and_keeps_the_earlier_part(
     (recording,) = list_booking_recordings(booking.id)
     with av.open(get_media_path(recording.media_id)) as container:
         assert next(container.decode(video=0)).width == 640
+
+
+async def test_deleting_an_open_recording_ends_its_stream(connect_stream, booking, user):
+    stream = await connect_stream(create_recording_access(user, booking.id).token, "/recording")
+    connection = await send_media(stream)
+    await wait_until(lambda: count_fragments() > 0)
+
+    delete_recordings(Recording.booking_id == booking.id)
+    commit()
+
+    assert (await stream.receive("stream:end"))["code"] == "recording_not_allowed"
+    await connection.close()
 
 
 async def test_token_is_refused_once_consent_is_withdrawn(connect_stream, booking, user):

@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from anamel.core.database import Base, Entity
@@ -43,7 +43,10 @@ class Recording(Entity):
     """One side's video and audio, from one uninterrupted upload. The side owns the media."""
 
     __tablename__ = "recordings"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "heartbeat_at", postgresql_where=text("heartbeat_at IS NOT NULL")),
+    )
 
     booking_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("bookings.id", ondelete="CASCADE"), index=True
@@ -52,6 +55,8 @@ class Recording(Entity):
         ForeignKey("media.id", ondelete="CASCADE"), unique=True
     )
     started_at: Mapped[datetime]
+    # Renewed while a stream server writes the file. Null once the file is finished.
+    heartbeat_at: Mapped[datetime | None]
 
     booking: Mapped[Booking] = relationship()
     media: Mapped[Media] = relationship(lazy="joined", innerjoin=True)

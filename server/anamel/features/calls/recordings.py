@@ -2,8 +2,6 @@
 
 import uuid
 from collections.abc import Sequence
-from datetime import datetime
-from pathlib import Path
 
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import joinedload
@@ -14,16 +12,16 @@ from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
 from anamel.features.bookings.models import Booking
 from anamel.features.bookings.queries import PARTY_OPTIONS, get_participant_booking
-from anamel.features.bookings.transitions import lock_booking
 from anamel.features.calls.models import Call, Recording
 from anamel.features.media.deletion import delete_media_where
-from anamel.features.media.models import Media, MediaKind
-from anamel.features.media.operations import store_media_file
+from anamel.features.media.models import Media
 from anamel.features.streaming.tokens import StreamAccess, create_stream_access
 
 STREAM_PURPOSE = "recording"
 # Bounds the files that a call on an unstable network can create.
 MAX_RECORDING_COUNT = 20
+
+_select_finished = select(Recording).filter_by(heartbeat_at=None)
 
 
 def require_recording_consent(booking_id: uuid.UUID) -> None:
@@ -42,34 +40,20 @@ def create_recording_access(user: User, booking_id: uuid.UUID) -> StreamAccess:
     return create_stream_access(user.id, STREAM_PURPOSE, booking_id=booking_id)
 
 
-def store_recording(
-    booking_id: uuid.UUID, user_id: uuid.UUID, path: Path, started_at: datetime
-) -> None:
-    """Store the video of `user_id`, unless either participant has deleted their account."""
-    if len(db.session.get_one(Booking, booking_id).participant_ids) < 2:
-        return
-    media = store_media_file(user_id, MediaKind.RECORDING, path)
-    # Checked again under the lock, which is not held during the slow copy.
-    if len(lock_booking(booking_id).participant_ids) < 2:
-        delete_media_where(Media.id == media.id)
-    else:
-        db.session.add(Recording(booking_id=booking_id, media_id=media.id, started_at=started_at))
-
-
 def build_participant_condition(user_id: uuid.UUID) -> ColumnElement[bool]:
     is_participant = or_(Booking.user_id == user_id, Booking.provider_id == user_id)
     return Recording.booking_id.in_(select(Booking.id).where(is_participant))
 
 
 def list_recordings(query: PageQuery, user_id: uuid.UUID | None = None) -> Page:
-    statement = select(Recording).options(joinedload(Recording.booking).options(*PARTY_OPTIONS))
+    statement = _select_finished.options(joinedload(Recording.booking).options(*PARTY_OPTIONS))
     if user_id:
         statement = statement.where(build_participant_condition(user_id))
     return paginate(statement, query, Recording.created_at, Recording.id)
 
 
 def list_booking_recordings(booking_id: uuid.UUID) -> Sequence[Recording]:
-    statement = select(Recording).filter_by(booking_id=booking_id).order_by(Recording.started_at)
+    statement = _select_finished.filter_by(booking_id=booking_id).order_by(Recording.started_at)
     return db.session.scalars(statement).all()
 
 

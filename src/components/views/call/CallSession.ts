@@ -21,6 +21,8 @@ export interface CallState {
   status: PeerStatus;
   remoteStream?: MediaStreamHandle;
   hasRecordingConsent: boolean;
+  /** This side's upload is down. The other side's may still be running. */
+  isRecordingPaused: boolean;
   texts: CallText[];
   /** The server's refusal to let this side join. */
   joinError?: unknown;
@@ -38,6 +40,7 @@ export class CallSession {
   readonly store = createStore<CallState>(() => ({
     status: 'waiting',
     hasRecordingConsent: false,
+    isRecordingPaused: false,
     texts: [],
   }));
   private consentsToRecording: boolean;
@@ -186,7 +189,11 @@ export class CallSession {
       this.recording = undefined;
     } else if (!this.recording) {
       const { bookingId, localMedia } = this.options;
-      this.recording = new RecordingUpload(bookingId, localMedia);
+      this.recording = new RecordingUpload(
+        bookingId,
+        localMedia,
+        (isRecordingPaused) => this.store.setState({ isRecordingPaused }),
+      );
       this.recording.start();
     }
   }

@@ -3,14 +3,12 @@ import { openStreamSocket } from '@/src/api/streamSocket';
 import { startStreamUpload } from '@/src/device/webrtc/streamUpload';
 import type { LocalMedia } from '@/src/device/webrtc/types';
 
-export const RECORDING_RETRY_DELAY_MS = 10_000;
-const MAX_ATTEMPT_COUNT = 6;
+export const RECORDING_RETRY_DELAY_MS = 3000;
 // Leaves most of the uplink to the call itself.
 const MAX_VIDEO_BITRATE = 400_000;
 
-/** Sends a copy of the local media to the stream server. No failure leaves this class. */
+/** Sends a copy of the local media to the stream server, and retries every failure until it is closed. */
 export class RecordingUpload {
-  private attemptCount = 0;
   private isClosed = false;
   private closeAttempt: (() => void) | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -18,10 +16,10 @@ export class RecordingUpload {
   constructor(
     private readonly bookingId: string,
     private readonly localMedia: LocalMedia,
+    private readonly onPauseChange: (isPaused: boolean) => void,
   ) {}
 
   start(): void {
-    this.attemptCount += 1;
     this.connect().catch(() => this.scheduleRetry());
   }
 
@@ -45,7 +43,13 @@ export class RecordingUpload {
       iceServers: access.iceServers,
       localMedia: this.localMedia,
       maxVideoBitrate: MAX_VIDEO_BITRATE,
-      onStateChange: (state) => state === 'failed' && handleFailure(),
+      onStateChange: (state) => {
+        if (state === 'failed') {
+          handleFailure();
+        } else if (state === 'connected' || state === 'disconnected') {
+          this.onPauseChange(state === 'disconnected');
+        }
+      },
     });
     socket.on('disconnect', handleFailure);
     this.closeAttempt = () => {
@@ -63,7 +67,8 @@ export class RecordingUpload {
 
   private scheduleRetry(): void {
     this.endAttempt();
-    if (!this.isClosed && this.attemptCount < MAX_ATTEMPT_COUNT) {
+    if (!this.isClosed) {
+      this.onPauseChange(true);
       this.retryTimer = setTimeout(
         () => this.start(),
         RECORDING_RETRY_DELAY_MS,
