@@ -1,20 +1,16 @@
 import { type Schemas, callApi } from './client';
+import { recordServerTime } from './serverClock';
 
 export type Campaign = Schemas['Campaign'];
 export type Contribution = Schemas['Contribution'];
 export type ClipRefusal = NonNullable<Contribution['refusal']>;
 
-export interface CurrentCampaign {
-  campaign: Campaign | null;
-  /** The server's clock minus the phone's. */
-  clockOffsetMs: number;
-}
-
-export async function fetchCurrentCampaign(): Promise<CurrentCampaign> {
-  const { campaign, serverTime } = await callApi((client) =>
-    client.GET('/campaigns/current'),
-  );
-  return { campaign, clockOffsetMs: Date.parse(serverTime) - Date.now() };
+export async function fetchCurrentCampaign(): Promise<
+  Schemas['CurrentCampaign']
+> {
+  const response = await callApi((client) => client.GET('/campaigns/current'));
+  recordServerTime(response.serverTime);
+  return response;
 }
 
 function getPathParams(contributionId: string) {

@@ -7,9 +7,9 @@ import { ProgressBar } from '@/src/components/atoms/ProgressBar';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { getCountdown } from '@/src/helpers/campaign';
-import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useQuery } from '@/src/hooks/useQuery';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
+import { useServerTime } from '@/src/hooks/useServerTime';
 import { useSocketEvent } from '@/src/hooks/useSocketEvent';
 import { getLanguage } from '@/src/locale/i18n';
 import { createStyles, spacing } from '@/src/theme';
@@ -26,11 +26,7 @@ export function CampaignBanner({ onPress }: CampaignBannerProps) {
   useSocketEvent('campaign:update', refresh);
   useSocketEvent('contribution:update', refresh);
   return data?.campaign ? (
-    <CampaignCard
-      campaign={data.campaign}
-      clockOffsetMs={data.clockOffsetMs}
-      onPress={onPress}
-    />
+    <CampaignCard campaign={data.campaign} onPress={onPress} />
   ) : null;
 }
 
@@ -40,12 +36,11 @@ function formatCount(count: number): string {
 
 function CampaignCard({
   campaign,
-  clockOffsetMs,
   onPress,
-}: CampaignBannerProps & { campaign: Campaign; clockOffsetMs: number }) {
+}: CampaignBannerProps & { campaign: Campaign }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const countdown = getCountdown(campaign, useCurrentTime() + clockOffsetMs);
+  const countdown = getCountdown(campaign, useServerTime());
   const hasEnded = countdown === undefined;
 
   useEffect(() => {
