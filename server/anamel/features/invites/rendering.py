@@ -15,6 +15,8 @@ from anamel.features.media.transcoding import (
 
 FRAMES_DIRECTORY = Path(__file__).parent / "frames"
 BACKGROUND_COLOR = "0x0F1011"
+# A constant quantizer needs no lookahead pass, and keeps fast hands as sharp as still ones.
+ENCODER_OPTIONS = {"preset": "ultrafast", "qp": "26"}
 
 
 def render_framed_video(
@@ -42,8 +44,7 @@ def render_framed_video(
     options = TranscodeOptions(
         width,
         height,
-        preset="ultrafast",
-        crf=26,
+        ENCODER_OPTIONS,
         overlay=overlay,
         start_seconds=start_seconds,
         duration_seconds=duration_seconds,

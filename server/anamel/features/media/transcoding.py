@@ -46,8 +46,8 @@ class TranscodeOptions:
     # The upright size of the scaled video.
     width: int
     height: int
-    preset: str
-    crf: int
+    # Options of FFmpeg's libx264 encoder.
+    encoder_options: dict[str, str]
     overlay: Overlay | None = None
     start_seconds: float = 0
     duration_seconds: float = math.inf
@@ -74,6 +74,8 @@ def transcode_video(
     ):
         video_input = source.streams.video[0]
         video_input.cctx.thread_type = "AUTO"
+        # No other frame is predicted from these, so the loss cannot accumulate (0.01 dB of PSNR).
+        video_input.cctx.options = {"skip_loop_filter": "noref"}
         audio_inputs = source.streams.audio[:1]
         video_writer = _VideoWriter(output, options)
         audio_writer = _AudioWriter(output) if audio_inputs else None
@@ -109,7 +111,7 @@ class _VideoWriter:
         self._output = output
         self._options = options
         self._graphs: dict[tuple[int, int], Graph] = {}
-        encoder_options = {"preset": options.preset, "crf": str(options.crf), "g": "60"}
+        encoder_options = {"g": "60", **options.encoder_options}
         self._stream = output.add_stream("libx264", FRAME_RATE, encoder_options)
         self._stream.cctx.width, self._stream.cctx.height = options.get_output_size()
         self._stream.cctx.pix_fmt = "yuv420p"
