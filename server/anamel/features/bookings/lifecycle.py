@@ -24,7 +24,7 @@ from anamel.features.bookings.transitions import (
     require_status,
 )
 from anamel.features.providers.presence import reset_missed_rings
-from anamel.features.providers.profiles import add_rating, find_provider, get_provider
+from anamel.features.providers.profiles import add_rating, find_provider, get_provider, lock_provider
 
 
 def lock_current_booking(user: User, booking_id: uuid.UUID) -> Booking:
@@ -115,7 +115,7 @@ def _require_started_visit(booking: Booking) -> None:
 
 
 def complete_visit(user: User, booking_id: uuid.UUID) -> Booking:
-    """Record the user's word that an in-person booking took place."""
+    """Record the user's confirmation that an in-person booking took place."""
     booking = lock_user_booking(user, booking_id)
     _require_started_visit(booking)
     if booking.status != BookingStatus.COMPLETED:
@@ -154,3 +154,31 @@ def refund_provider_bookings(provider_id: uuid.UUID) -> None:
         booking = lock_booking(booking_id)
         if booking.is_open:
             refund_booking(booking, EndReason.PROVIDER_CANCELLED)
+
+
+def _has_started(booking: Booking) -> bool:
+    return booking.status == BookingStatus.IN_CALL or (
+        booking.status == BookingStatus.CONFIRMED and booking.start_at <= get_current_time()
+    )
+
+
+def cancel_blocked_bookings(blocker: User, blocked_id: uuid.UUID) -> None:
+    """Cancel, on behalf of `blocker`, the bookings between the two that cost nothing to cancel.
+
+    A booking that has started stays, and so does one whose cancellation needs `accepts_charge`.
+    """
+    party_ids = sorted([blocker.id, blocked_id])
+    # An order holds its provider's lock, so it either is listed below or sees the block.
+    for party_id in party_ids:
+        if find_provider(party_id):
+            lock_provider(party_id)
+    is_shared = Booking.user_id.in_(party_ids) & Booking.provider_id.in_(party_ids)
+    for booking_id in list_open_booking_ids(is_shared):
+        booking = lock_booking(booking_id)
+        deadlines.apply_deadline(booking)
+        if not booking.is_open or _has_started(booking):
+            continue
+        if blocker.id == booking.provider_id:
+            refund_booking(booking, EndReason.PROVIDER_CANCELLED)
+        elif is_cancellation_free(booking):
+            refund_booking(booking, EndReason.USER_CANCELLED)

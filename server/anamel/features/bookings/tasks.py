@@ -9,9 +9,11 @@ from anamel.core.tasks import enqueue_task, schedule_periodic_task
 from anamel.core.transactions import commit
 from anamel.features.bookings.deadlines import process_booking_timers
 from anamel.features.bookings.extensions import fulfil_extension, release_extension
+from anamel.features.bookings.lifecycle import cancel_blocked_bookings
 from anamel.features.bookings.models import Booking, OfferRecord, Quote
 from anamel.features.bookings.orders import fulfil_booking, release_booking
 from anamel.features.bookings.transitions import lock_booking
+from anamel.features.moderation.operations import register_block_listener
 from anamel.features.payments.handlers import PurchaseHandler, register_purchase_handler
 from anamel.features.payments.models import PurchaseKind
 
@@ -40,6 +42,7 @@ def delete_expired_records() -> None:
 schedule_periodic_task(recover_bookings, timedelta(seconds=10))
 schedule_periodic_task(delete_expired_records, timedelta(hours=1))
 
+register_block_listener(cancel_blocked_bookings)
 register_purchase_handler(
     [
         PurchaseKind.INSTANT_CALL,

@@ -1,4 +1,5 @@
 import uuid
+from collections.abc import Callable
 
 from sqlalchemy import CompoundSelect, delete, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
@@ -9,6 +10,15 @@ from anamel.core.errors import InvalidInputError, NotFoundError
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
 from anamel.features.moderation.models import Report, ReportReason, UserBlock
+
+BlockListener = Callable[[User, uuid.UUID], None]
+
+_block_listeners: list[BlockListener] = []
+
+
+def register_block_listener(listener: BlockListener) -> None:
+    """Call `listener(blocker, blocked_id)` in the transaction that stores a block."""
+    _block_listeners.append(listener)
 
 
 def select_blocked_user_ids(user_id: uuid.UUID) -> CompoundSelect[tuple[uuid.UUID]]:
@@ -36,6 +46,8 @@ def block_user(user: User, blocked_id: uuid.UUID) -> None:
     _validate_other_user(user, blocked_id)
     statement = insert(UserBlock).values(blocker_id=user.id, blocked_id=blocked_id)
     db.session.execute(statement.on_conflict_do_nothing())
+    for listener in _block_listeners:
+        listener(user, blocked_id)
 
 
 def unblock_user(user: User, blocked_id: uuid.UUID) -> None:
