@@ -38,7 +38,7 @@ def get_offers() -> offers.Offers:
 @blueprint.response(200, schemas.SlotsSchema)
 def list_slots(query: dict[str, Any], provider_id: uuid.UUID) -> slots.Slots:
     """List the days with a free slot, and the slots of one day. Days are in Asia/Dubai."""
-    return slots.list_slots(get_listed_provider(get_current_user(), provider_id).profile, **query)
+    return slots.list_slots(get_listed_provider(get_current_user(), provider_id), **query)
 
 
 @blueprint.post("/bookings/quote")

@@ -1,6 +1,7 @@
 """The free periods of a provider's calendar."""
 
 import uuid
+from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -46,14 +47,14 @@ def is_period_free(
     return not db.session.scalar(select(overlap))
 
 
-def _generate_start_times(
-    provider: ProviderProfile, duration_min: int, first_day: date, last_day: date
-) -> Iterator[datetime]:
+def _generate_start_times(provider: ProviderProfile, duration_min: int) -> Iterator[datetime]:
     """Yield the start times within working hours, ignoring bookings."""
     duration = timedelta(minutes=duration_min)
     earliest_time = get_current_time() + MIN_LEAD_TIME
-    for start_at, interval_end in list_working_intervals(provider, first_day, last_day):
-        while start_at + duration <= interval_end:
+    today = get_local_date()
+    for start_at, interval_end in list_working_intervals(provider, today, today + BOOKING_HORIZON):
+        latest_time = interval_end - duration
+        while start_at <= latest_time:
             if start_at >= earliest_time:
                 yield start_at
             start_at += SLOT_INTERVAL
@@ -62,29 +63,30 @@ def _generate_start_times(
 def is_within_working_hours(
     provider: ProviderProfile, start_at: datetime, duration_min: int
 ) -> bool:
-    today = get_local_date()
-    return start_at in _generate_start_times(provider, duration_min, today, today + BOOKING_HORIZON)
+    return start_at in _generate_start_times(provider, duration_min)
+
+
+def _generate_free_start_times(provider: ProviderProfile, duration_min: int) -> Iterator[datetime]:
+    duration = timedelta(minutes=duration_min)
+    statement = (
+        select(Booking.start_at, Booking.end_at)
+        .where(IS_OPEN, Booking.provider_id == provider.user_id)
+        .order_by(Booking.start_at.desc())
+    )
+    # The open ranges of start times that would overlap a booking, the earliest last.
+    conflicts = [(start - duration, end) for start, end in db.session.execute(statement)]
+    for start_at in _generate_start_times(provider, duration_min):
+        while conflicts and conflicts[-1][1] <= start_at:
+            conflicts.pop()
+        if not conflicts or start_at <= conflicts[-1][0]:
+            yield start_at
 
 
 def list_slots(provider: ProviderProfile, duration_min: int, day: date | None = None) -> Slots:
     """Return the days that have a free slot, and the slots of `day` or else of the first one."""
-    today = get_local_date()
-    duration = timedelta(minutes=duration_min)
-    periods = list(
-        db.session.execute(
-            select(Booking.start_at, Booking.end_at)
-            .where(IS_OPEN, Booking.provider_id == provider.user_id)
-            .order_by(Booking.start_at.desc())
-        )
-    )
-    start_times: dict[date, list[datetime]] = {}
-    for start_at in _generate_start_times(provider, duration_min, today, today + BOOKING_HORIZON):
-        while periods and periods[-1].end_at <= start_at:
-            periods.pop()
-        if not periods or periods[-1].start_at >= start_at + duration:
-            local_day = start_at.astimezone(PROVIDER_TIME_ZONE).date()
-            start_times.setdefault(local_day, []).append(start_at)
-
+    start_times: defaultdict[date, list[datetime]] = defaultdict(list)
+    for start_at in _generate_free_start_times(provider, duration_min):
+        start_times[start_at.astimezone(PROVIDER_TIME_ZONE).date()].append(start_at)
     if day not in start_times:
         day = next(iter(start_times), None)
     return Slots(list(start_times), day, start_times[day] if day else [])

@@ -1,5 +1,6 @@
 """Weekly hours and days off, which are in the UAE's time zone."""
 
+from collections import defaultdict
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -34,15 +35,18 @@ def list_working_intervals(
     days_off = set(list_days_off(provider, first_day))
     days = (first_day + timedelta(days=index) for index in range((last_day - first_day).days + 1))
     intervals: list[tuple[datetime, datetime]] = []
+    minutes_by_weekday = defaultdict(list)
+    for hours in provider.weekly_hours:
+        minutes_by_weekday[hours.weekday].append((hours.start_minute, hours.end_minute))
     for day in days:
+        if day in days_off:
+            continue
         midnight = datetime.combine(day, time(), PROVIDER_TIME_ZONE).astimezone(UTC)
-        for hours in provider.weekly_hours:
-            if hours.weekday != day.weekday() or day in days_off:
-                continue
-            start = midnight + timedelta(minutes=hours.start_minute)
+        for start_minute, end_minute in minutes_by_weekday[day.weekday()]:
+            start = midnight + timedelta(minutes=start_minute)
             if intervals and intervals[-1][1] == start:
                 start, _end = intervals.pop()
-            intervals.append((start, midnight + timedelta(minutes=hours.end_minute)))
+            intervals.append((start, midnight + timedelta(minutes=end_minute)))
     return intervals
 
 

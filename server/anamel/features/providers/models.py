@@ -6,16 +6,19 @@ from sqlalchemy import (
     CheckConstraint,
     Computed,
     Connection,
+    Double,
     ForeignKey,
     Index,
     Text,
     UniqueConstraint,
+    cast,
     event,
+    func,
     inspect,
     update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import Base, Entity
@@ -98,6 +101,9 @@ class ProviderProfile(Base):
 
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
+    rating_average: Mapped[float | None] = column_property(
+        cast(rating_sum, Double) / func.nullif(rating_count, 0, type_=Double)
+    )
     # The average in hundredths of a star, as a non-null sort key.
     rating_score: Mapped[int] = mapped_column(
         Computed("rating_sum * 100 / GREATEST(rating_count, 1)", persisted=True)
@@ -126,10 +132,6 @@ class ProviderProfile(Base):
     @property
     def name(self) -> str:
         return self.user.name
-
-    @property
-    def rating_average(self) -> float | None:
-        return self.rating_sum / self.rating_count if self.rating_count else None
 
     def find_service(self, service_type: ServiceType) -> "Service | None":
         return next((service for service in self.services if service.type is service_type), None)

@@ -4,21 +4,24 @@ import uuid
 from collections.abc import Sequence
 from contextlib import suppress
 from datetime import datetime, timedelta
+from typing import Any
 
 from redis import RedisError
-from sqlalchemy import ColumnElement, Uuid, and_, cast, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, and_, any_, cast, literal, or_
+from sqlalchemy.types import NullType
 
 from anamel.core.clock import get_current_time
 from anamel.core.extensions import get_redis
-from anamel.core.realtime import SIGNED_IN_ROOM, ServerEvent
+from anamel.core.realtime import ServerEvent
 from anamel.features.notifications.operations import NotificationLink, send_notification
 from anamel.features.providers import messages
 from anamel.features.providers.models import ProviderProfile, ProviderStatus
-from anamel.features.providers.profiles import is_approved
 from anamel.features.providers.schemas import PresenceUpdateSchema
 
 HEARTBEAT_TIMEOUT = timedelta(seconds=30)
 MAX_MISSED_RING_COUNT = 2
+# The sockets that are showing a list of interpreters.
+PRESENCE_ROOM = "presence"
 # A sorted set of provider ids, scored by the Unix time of the last heartbeat.
 HEARTBEATS_KEY = "provider-heartbeats"
 # One string, because parsing and binding hundreds of ids one by one would dominate the request.
@@ -35,13 +38,15 @@ def _is_recent(timestamp: float | None) -> bool:
     return timestamp is not None and timestamp >= _get_oldest_valid_timestamp()
 
 
-def get_available_ids(providers: Sequence[ProviderProfile]) -> set[uuid.UUID]:
+def get_available_ids(providers: Sequence[ProviderProfile | Row[Any]]) -> set[uuid.UUID]:
     """Return the ids of the available ones among `providers`, with at most one Redis call."""
     now = get_current_time()
     candidate_ids = [
         provider.user_id
         for provider in providers
-        if is_approved(provider) and provider.is_switched_on and (provider.busy_until or now) <= now
+        if provider.status is ProviderStatus.APPROVED
+        and provider.is_switched_on
+        and (provider.busy_until or now) <= now
     ]
     if not candidate_ids:
         return set()
@@ -57,18 +62,19 @@ def is_provider_available(provider: ProviderProfile) -> bool:
 def build_availability_condition() -> ColumnElement[bool]:
     """Return `is_provider_available` as an SQL condition."""
     members = get_redis().eval(_JOIN_MEMBERS, 1, HEARTBEATS_KEY, str(_get_oldest_valid_timestamp()))
-    present_ids = select(cast(func.unnest(func.string_to_array(members, ",")), Uuid))
+    # Untyped, so that PostgreSQL parses the array once. A cast from text would run for every row.
+    present_ids = cast(literal(f"{{{members}}}", NullType()), ARRAY(Uuid))
     return and_(
         ProviderProfile.status == ProviderStatus.APPROVED,
         ProviderProfile.is_switched_on,
         or_(ProviderProfile.busy_until.is_(None), ProviderProfile.busy_until <= get_current_time()),
-        ProviderProfile.user_id.in_(present_ids),
+        ProviderProfile.user_id == any_(present_ids),
     )
 
 
 def _emit_presence(provider_id: uuid.UUID | str, is_available: bool) -> None:
     payload = {"provider_id": provider_id, "is_available": is_available}
-    presence_update_event.emit_to_room(SIGNED_IN_ROOM, payload)
+    presence_update_event.emit_to_room(PRESENCE_ROOM, payload)
 
 
 def publish_presence(provider: ProviderProfile) -> None:
@@ -108,7 +114,7 @@ def set_switched_on(provider: ProviderProfile, is_switched_on: bool) -> None:
 
 
 def mark_provider_busy(provider: ProviderProfile, until: datetime) -> None:
-    # A call moves `until` at each step, and a broadcast costs a write to every open socket.
+    # A call moves `until` at each step, but only the first step changes the availability.
     was_available = is_provider_available(provider)
     provider.busy_until = until
     if was_available:

@@ -26,15 +26,6 @@ def is_approved(provider: ProviderProfile, kind: ProviderKind | None = None) -> 
     return provider.status is ProviderStatus.APPROVED and (kind is None or kind in provider.kinds)
 
 
-def get_approved_provider(
-    provider_id: uuid.UUID, kind: ProviderKind | None = None
-) -> ProviderProfile:
-    provider = get_provider(provider_id)
-    if not is_approved(provider, kind):
-        raise NotFoundError("Provider", provider_id)
-    return provider
-
-
 def require_approved_provider(user: User, kind: ProviderKind | None = None) -> ProviderProfile:
     """Return the profile of `user`, or refuse a user who is not an approved provider of `kind`."""
     provider = find_provider(user.id)

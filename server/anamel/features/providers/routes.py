@@ -32,8 +32,8 @@ def count_available_interpreters() -> dict[str, int]:
 @blueprint.get("/providers/<uuid:provider_id>")
 @require_user
 @blueprint.response(200, schemas.ProviderSchema)
-def get_provider(provider_id: uuid.UUID) -> directory.ListedProvider:
-    return directory.get_listed_provider(get_current_user(), provider_id)
+def get_provider(provider_id: uuid.UUID) -> dict[str, Any]:
+    return directory.describe_provider(get_current_user(), provider_id)
 
 
 def _describe_account(provider: ProviderProfile | None) -> dict[str, Any]:

@@ -59,19 +59,19 @@ class ServiceSchema(ResponseSchema):
 
 
 class ProviderSchema(ResponseSchema):
-    id = fields.UUID(attribute="profile.user_id")
-    name = fields.String(attribute="profile.name")
-    city = fields.String(attribute="profile.user.city", allow_none=True)
-    kinds = ChoiceListField(ProviderKind, attribute="profile.kinds")
-    bio = fields.String(attribute="profile.bio")
-    sign_languages = ChoiceListField(SignLanguage, attribute="profile.sign_languages")
-    spoken_languages = ChoiceListField(SpokenLanguage, attribute="profile.spoken_languages")
-    gender = fields.Enum(Gender, by_value=True, attribute="profile.gender", allow_none=True)
-    rating_avg = fields.Float(attribute="profile.rating_average", allow_none=True)
-    rating_count = fields.Integer(attribute="profile.rating_count")
-    accepts_automatically = fields.Boolean(attribute="profile.accepts_automatically")
-    has_emergency_duty = fields.Boolean(attribute="profile.has_emergency_duty")
-    services = fields.List(fields.Nested(ServiceSchema), attribute="profile.services")
+    id = fields.UUID(attribute="user_id")
+    name = fields.String()
+    city = fields.String(allow_none=True)
+    kinds = ChoiceListField(ProviderKind)
+    bio = fields.String()
+    sign_languages = ChoiceListField(SignLanguage)
+    spoken_languages = ChoiceListField(SpokenLanguage)
+    gender = fields.Enum(Gender, by_value=True, allow_none=True)
+    rating_avg = fields.Float(attribute="rating_average", allow_none=True)
+    rating_count = fields.Integer()
+    accepts_automatically = fields.Boolean()
+    has_emergency_duty = fields.Boolean()
+    services = fields.List(fields.Nested(ServiceSchema))
     is_available = fields.Boolean()
 
 
@@ -85,6 +85,10 @@ class ProviderAvailabilitySchema(ResponseSchema):
 class PresenceUpdateSchema(ResponseSchema):
     provider_id = fields.UUID()
     is_available = fields.Boolean()
+
+
+class PresenceSubscriptionSchema(RequestSchema):
+    is_subscribed = fields.Boolean(required=True)
 
 
 class PresenceHeartbeatSchema(RequestSchema):
