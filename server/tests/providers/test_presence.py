@@ -20,9 +20,31 @@ def is_available(client):
     return get_availability
 
 
+def subscribe_socket(socket):
+    assert socket.emit("presence:subscribe", {"isSubscribed": True}) == {"data": None}
+    return socket
+
+
+def test_socket_that_never_subscribed_gets_no_update(connect_socket, user):
+    user_socket = connect_socket(user)
+
+    create_available_interpreter()
+
+    assert user_socket.get_payloads("presence:update") == []
+
+
+def test_socket_that_unsubscribed_gets_no_update(connect_socket, user):
+    user_socket = subscribe_socket(connect_socket(user))
+    user_socket.emit("presence:subscribe", {"isSubscribed": False})
+
+    create_available_interpreter()
+
+    assert user_socket.get_payloads("presence:update") == []
+
+
 def test_heartbeat_makes_switched_on_provider_available(connect_socket, user, is_available):
     provider = ServiceFactory(provider__is_switched_on=True).provider
-    user_socket = connect_socket(user)
+    user_socket = subscribe_socket(connect_socket(user))
     provider_socket = connect_socket(provider.user)
     assert not is_available(provider)
 
@@ -61,7 +83,7 @@ def test_heartbeat_is_valid_for_30_seconds(time_machine, is_available, age_secon
 
 def test_expired_heartbeat_is_published_once(time_machine, connect_socket, user):
     provider = create_available_interpreter()
-    user_socket = connect_socket(user)
+    user_socket = subscribe_socket(connect_socket(user))
     time_machine.move_to(get_current_time() + timedelta(seconds=31))
 
     tasks.expire_heartbeats()

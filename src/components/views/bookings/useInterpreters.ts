@@ -8,6 +8,8 @@ import {
 import { type PagedQuery, usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useSocketEvent } from '@/src/hooks/useSocketEvent';
 
+import { usePresenceSubscription } from './usePresenceSubscription';
+
 const PRESENCE_BATCH_MS = 500;
 
 /** Lists interpreters, and refetches once for a burst of presence changes that affect the list. */
@@ -21,6 +23,7 @@ export function useInterpreters(
   );
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  usePresenceSubscription();
   useSocketEvent('presence:update', ({ providerId, isAvailable }) => {
     const provider = query.data?.find(({ id }) => id === providerId);
     const isOutdated = provider
