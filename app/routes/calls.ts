@@ -19,7 +19,7 @@ declare global {
       ProviderServices: undefined;
       ProviderHours: undefined;
       BlockedUsers: undefined;
-      Ring: { bookingId: string };
+      Ring: { bookingId: string; consentsToRecording?: boolean };
       Call: { bookingId: string };
     }
   }

@@ -8,6 +8,7 @@ import type { BlockMinutes } from '@/src/api/bookings';
 import { hasErrorCode } from '@/src/api/errors';
 import type { Provider } from '@/src/api/providers';
 import { BlockPicker } from '@/src/components/blocks/BlockPicker';
+import { RecordingConsent } from '@/src/components/blocks/RecordingConsent';
 
 import { IconLine } from './IconLine';
 import { OrderSheet } from './OrderSheet';
@@ -16,7 +17,7 @@ import { useOrder } from './useOrder';
 interface CallSheetProps {
   provider: Provider;
   isEmergency: boolean;
-  onPaid: (bookingId: string) => void;
+  onPaid: (bookingId: string, consentsToRecording: boolean) => void;
   /** Called when the provider cannot take even the shortest call. */
   onUnavailable?: () => void;
   onClose: () => void;
@@ -31,6 +32,8 @@ export function CallSheet({
 }: CallSheetProps) {
   const { t } = useTranslation();
   const [minutes, setMinutes] = useState<BlockMinutes>(isEmergency ? 5 : 15);
+  // Asked here too, because a quick answer leaves no time for it on the ring screen.
+  const [consentsToRecording, setConsentsToRecording] = useState(false);
   const order = useOrder({
     input: {
       providerId: provider.id,
@@ -38,7 +41,7 @@ export function CallSheet({
       durationMin: minutes,
       isEmergency,
     },
-    onPaid,
+    onPaid: (bookingId) => onPaid(bookingId, consentsToRecording),
   });
   const error = order.quote.error ?? order.checkout.error;
   const isUnavailable =
@@ -75,6 +78,13 @@ export function CallSheet({
               isSmall
               icon={ShieldCheck}
               text={t('interpreterNow.noAnswerNote')}
+            />
+          )}
+          {!isEmergency && (
+            <RecordingConsent
+              consentsToRecording={consentsToRecording}
+              onConsentChange={setConsentsToRecording}
+              isDisabled={order.checkout.isBusy}
             />
           )}
         </>

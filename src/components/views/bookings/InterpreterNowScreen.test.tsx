@@ -1,9 +1,13 @@
 import { Text } from 'react-native';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
-import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
+import {
+  navigationRef,
+  renderScreens,
+  setUpApp,
+} from '@/dev/testing/renderApp';
 import { PAYMENT_RESULT_TIMEOUT_MS } from '@/src/hooks/useCheckout';
 
 import { InterpreterNowScreen } from './InterpreterNowScreen';
@@ -144,5 +148,50 @@ test('an emergency preselects 5 minutes with the first interpreter who can take 
     mode: 'instant',
     durationMin: 5,
     isEmergency: true,
+  });
+});
+
+test('consent given with the order reaches the ring screen', async () => {
+  await openPrice();
+
+  fireEvent.press(screen.getByRole('switch', { name: /^Allow recording/ }));
+  pressButton('Confirm and pay');
+
+  await screen.findByText('Ringing');
+  expect(navigationRef.getCurrentRoute().params).toEqual({
+    bookingId: 'booking',
+    consentsToRecording: true,
+  });
+});
+
+describe('presence subscription', () => {
+  function expectSubscriptions(expected) {
+    return waitFor(() =>
+      expect(
+        api.sockets[0].sentEvents
+          .filter(({ name }) => name === 'presence:subscribe')
+          .map(({ payload }) => payload.isSubscribed),
+      ).toEqual(expected),
+    );
+  }
+
+  beforeEach(async () => {
+    await renderList();
+    await screen.findByText('Noura');
+    api.sockets[0].sentEvents.length = 0;
+  });
+
+  test('it is renewed after a reconnection', async () => {
+    await act(async () =>
+      api.sockets[0].disconnect('transport close').connect(),
+    );
+
+    await expectSubscriptions([true]);
+  });
+
+  test('it ends when another screen covers the list', async () => {
+    await act(async () => navigationRef.navigate('Ring'));
+
+    await expectSubscriptions([false]);
   });
 });

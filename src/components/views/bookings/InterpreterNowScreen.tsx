@@ -133,9 +133,9 @@ function InterpreterList({ isEmergency }: { isEmergency: boolean }) {
           isEmergency={isEmergency}
           onUnavailable={() => skipProvider(selected)}
           onClose={() => selectProvider(undefined)}
-          onPaid={(bookingId) => {
+          onPaid={(bookingId, consentsToRecording) => {
             selectProvider(undefined);
-            navigation.navigate('Ring', { bookingId });
+            navigation.navigate('Ring', { bookingId, consentsToRecording });
           }}
         />
       )}

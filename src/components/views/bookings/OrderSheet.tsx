@@ -18,7 +18,7 @@ interface OrderSheetProps {
   provider: { name: string; isAvailable: boolean };
   /** What is bought, above the price. */
   children: ReactNode;
-  /** The refund rules, under the price. */
+  /** The refund rules and any consent, under the price. */
   terms: ReactNode;
   onClose: () => void;
 }

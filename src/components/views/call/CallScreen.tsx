@@ -17,7 +17,7 @@ import { useFocusedCallStore } from './focusedCallStore';
 /** Serves the routes Ring and Call, so that the camera stays open from the ring into the call. */
 export function CallScreen() {
   const { t } = useTranslation();
-  const { bookingId } = useRouteParams<'Call'>();
+  const { bookingId, consentsToRecording = false } = useRouteParams<'Ring'>();
   const isRingRoute = useRoute().name === 'Ring';
   const userId = useSessionStore((state) => state.userId);
   const query = useBooking(bookingId);
@@ -47,6 +47,7 @@ export function CallScreen() {
       booking={booking}
       isCaller={isCaller}
       joinsAutomatically={isRingRoute && booking.mode === 'instant'}
+      initialConsent={consentsToRecording}
       onBookingChange={query.setData}
     />
   ) : (

@@ -20,11 +20,14 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { ControlButton } from '@/src/components/blocks/ControlButton';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
+import {
+  type ConsentProps,
+  RecordingConsent,
+} from '@/src/components/blocks/RecordingConsent';
 import { formatDuration } from '@/src/helpers/duration';
 import type { Action } from '@/src/hooks/useAction';
 import { spacing, useTheme } from '@/src/theme';
 
-import { type ConsentProps, RecordingConsent } from './RecordingConsent';
 import { RingCountdown } from './RingCountdown';
 
 // One flash in 1.4 s, well under the limit of three a second.

@@ -8,12 +8,15 @@ import { Card } from '@/src/components/atoms/Card';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { MediaNotice } from '@/src/components/blocks/MediaNotice';
+import {
+  type ConsentProps,
+  RecordingConsent,
+} from '@/src/components/blocks/RecordingConsent';
 import { Screen } from '@/src/components/blocks/Screen';
 import { SelfView } from '@/src/components/blocks/SelfView';
 import { formatDuration } from '@/src/helpers/duration';
 import type { CallMedia } from '@/src/hooks/useCallMedia';
 
-import { type ConsentProps, RecordingConsent } from './RecordingConsent';
 import { RingCountdown } from './RingCountdown';
 
 interface OutgoingRingProps extends ConsentProps {

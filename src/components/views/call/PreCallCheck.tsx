@@ -14,6 +14,10 @@ import { Notice } from '@/src/components/atoms/Notice';
 import { Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { MediaNotice } from '@/src/components/blocks/MediaNotice';
+import {
+  type ConsentProps,
+  RecordingConsent,
+} from '@/src/components/blocks/RecordingConsent';
 import { Screen } from '@/src/components/blocks/Screen';
 import { SelfView } from '@/src/components/blocks/SelfView';
 import { canJoinBooking } from '@/src/helpers/bookingRules';
@@ -21,8 +25,6 @@ import type { CallMedia } from '@/src/hooks/useCallMedia';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { formatDateTime } from '@/src/locale/format';
 import { radii } from '@/src/theme';
-
-import { type ConsentProps, RecordingConsent } from './RecordingConsent';
 
 interface PreCallCheckProps extends ConsentProps {
   booking: Booking;

@@ -15,7 +15,8 @@ export function RecordingConsent({
   isEmergency,
   consentsToRecording,
   onConsentChange,
-}: ConsentProps & { isEmergency: boolean }) {
+  isDisabled,
+}: ConsentProps & { isEmergency?: boolean; isDisabled?: boolean }) {
   const { t } = useTranslation();
   return isEmergency ? (
     <Notice tone="brand" icon={ShieldCheck} message={t('call.neverRecorded')} />
@@ -26,6 +27,7 @@ export function RecordingConsent({
         label={t('call.consent')}
         description={t('call.consentDescription')}
         value={consentsToRecording}
+        disabled={isDisabled}
         onChange={onConsentChange}
       />
     </Card>
