@@ -141,6 +141,22 @@ def test_call_that_nobody_reports_is_billed_to_the_last_report(advance_time, cal
     assert booking.refunded_amount == 1300
 
 
+def test_appointment_that_nobody_reports_can_be_rejoined(
+    time_machine, client, user, provider, connect_socket
+):
+    booking = create_confirmed_booking(client, provider, 30, "remote")
+    time_machine.move_to(booking.start_at, tick=False)
+    caller = CallSide(connect_socket(user), booking)
+    caller.connect()
+    time_machine.shift(timedelta(minutes=5))
+    end_unreported_calls()
+
+    caller.connect()
+
+    refresh_test_session()
+    assert (booking.status, booking.disconnected_at) == ("in_call", None)
+
+
 def test_call_survives_a_short_gap_in_reports(advance_time, caller, booking):
     caller.connect()
     advance_time(seconds=60)

@@ -52,6 +52,7 @@ export function ReportSheet({
     if (shouldBlock) {
       await blockUser(user.id);
       invalidateQueries('providers');
+      invalidateQueries('bookings');
     }
     if (hasReport) {
       await reportUser({

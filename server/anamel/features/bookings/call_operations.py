@@ -1,6 +1,7 @@
 """The billing side of a call. Both participants may repeat each operation."""
 
 import uuid
+from datetime import datetime
 
 from anamel.core.clock import get_current_time
 from anamel.core.errors import ConflictError
@@ -46,17 +47,26 @@ def report_connected(user: User, booking_id: uuid.UUID) -> Booking:
 
 
 def report_disconnected(user: User, booking_id: uuid.UUID) -> Booking:
-    """Stop billing, and start the time in which the call may reconnect."""
+    """Start an interruption, and record whether the provider's network caused it."""
     booking = lock_current_booking(user, booking_id)
     if booking.status != BookingStatus.IN_CALL:
         return booking
-    if user.id == booking.provider_id:
-        booking.is_provider_reachable = True
+    now = get_current_time()
+    is_provider = user.id == booking.provider_id
     if booking.disconnected_at is None:
-        booking.disconnected_at = get_current_time()
-        set_call_deadline(booking)
+        booking.is_provider_reachable = is_provider
+        interrupt_call(booking, now)
+    elif is_provider and booking.provider_lost_at and now < booking.provider_lost_at:
+        booking.is_provider_reachable = True
         publish_booking(booking)
     return booking
+
+
+def interrupt_call(booking: Booking, disconnected_at: datetime) -> None:
+    """Mark a locked call as having had no video since `disconnected_at`."""
+    booking.disconnected_at = disconnected_at
+    set_call_deadline(booking)
+    publish_booking(booking)
 
 
 def end_call(user: User, booking_id: uuid.UUID) -> Booking:

@@ -29,7 +29,6 @@ from anamel.features.providers.profiles import get_provider
 RING_TIMEOUT = timedelta(seconds=45)
 CONFIRMATION_TIMEOUT = timedelta(minutes=10)
 CONNECT_TIMEOUT = timedelta(seconds=90)
-RECONNECT_TIMEOUT = timedelta(seconds=30)
 ABSENCE_TIMEOUT = timedelta(minutes=15)
 IN_PERSON_COMPLETION_DELAY = timedelta(hours=24)
 REMINDER_OFFSETS = (timedelta(hours=25), timedelta(hours=1), EARLY_JOIN_PERIOD)
@@ -47,8 +46,8 @@ def set_deadline(booking: Booking, deadline_at: datetime) -> None:
 
 
 def set_call_deadline(booking: Booking) -> None:
-    """End a connected call when its time runs out, or sooner if it stays interrupted."""
-    reconnect_by = booking.disconnected_at and booking.disconnected_at + RECONNECT_TIMEOUT
+    """End a connected call when its time runs out, and an instant one if it stays interrupted."""
+    reconnect_by = booking.reconnect_by if booking.mode == BookingMode.INSTANT else None
     set_deadline(booking, min(time for time in (booking.call_ends_at, reconnect_by) if time))
 
 

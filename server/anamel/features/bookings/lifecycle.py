@@ -24,7 +24,12 @@ from anamel.features.bookings.transitions import (
     require_status,
 )
 from anamel.features.providers.presence import reset_missed_rings
-from anamel.features.providers.profiles import add_rating, find_provider, get_provider, lock_provider
+from anamel.features.providers.profiles import (
+    add_rating,
+    find_provider,
+    get_provider,
+    lock_provider,
+)
 
 
 def lock_current_booking(user: User, booking_id: uuid.UUID) -> Booking:

@@ -101,7 +101,9 @@ def create_booking(
 
 
 def _validate_user(user: User, quote: Quote) -> None:
-    if quote.mode == BookingMode.INSTANT and (call := find_active_call(user)):
+    call = find_active_call(user) if quote.mode == BookingMode.INSTANT else None
+    # An appointment can stay interrupted for hours, which must not block an emergency call.
+    if call and not (call.mode == BookingMode.REMOTE and call.disconnected_at):
         message = f"User {user.id} already has the open call {call.id}"
         raise ConflictError("call_in_progress", message, bookingId=str(call.id))
     unpaid_count = db.session.scalars(

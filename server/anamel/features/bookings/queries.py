@@ -42,10 +42,14 @@ def get_participant_booking(user: User, booking_id: uuid.UUID) -> Booking:
 
 
 def find_active_call(user: User) -> Booking | None:
-    """Return the call that `user` is paying for, ringing for or in, on either side."""
+    """Return the call that `user` is paying for, ringing for or in, on either side.
+
+    An interrupted appointment can stay open beside a newer call, and comes after it.
+    """
     is_provider = and_(Booking.provider_id == user.id, Booking.paid_at.is_not(None))
     statement = select(Booking).where(IS_LIVE, or_(Booking.user_id == user.id, is_provider))
-    return db.session.scalar(statement.options(*PARTY_OPTIONS).order_by(Booking.start_at).limit(1))
+    statement = statement.order_by(Booking.disconnected_at.is_not(None), Booking.start_at)
+    return db.session.scalar(statement.options(*PARTY_OPTIONS).limit(1))
 
 
 def list_open_booking_ids(condition: ColumnElement[bool]) -> Sequence[uuid.UUID]:

@@ -101,6 +101,7 @@ class BookingSchema(ResponseSchema):
     deadline_at = fields.AwareDateTime(allow_none=True)
     connected_at = fields.AwareDateTime(allow_none=True)
     call_ends_at = fields.AwareDateTime(allow_none=True)
+    provider_lost_at = fields.AwareDateTime(allow_none=True)
     ended_at = fields.AwareDateTime(allow_none=True)
     rating = fields.Integer(allow_none=True)
     disagreement = fields.Enum(Disagreement, by_value=True, allow_none=True)

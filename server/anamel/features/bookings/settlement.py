@@ -42,7 +42,7 @@ def abandon_pending_payment(booking: Booking) -> None:
 
 
 def refund_booking(booking: Booking, reason: EndReason) -> None:
-    """Give everything back: the money, the free minutes and the discount."""
+    """Return the money, the free minutes and the discount."""
     abandon_pending_payment(booking)
     if booking.status == BookingStatus.FAILED:
         return
@@ -88,6 +88,9 @@ def settle_call(booking: Booking, reason: EndReason, ended_at: datetime) -> None
     """Complete a connected call. Time after an unrecovered interruption is not billed."""
     if not (booking.user_connected_at and booking.provider_connected_at):
         booking.disagreement = Disagreement.ONE_SIDED_CONNECTION
+    provider_lost_at = booking.provider_lost_at
+    if reason == EndReason.USER_ENDED and provider_lost_at and provider_lost_at <= ended_at:
+        reason = EndReason.CONNECTION_LOST
     is_provider_lost = reason == EndReason.CONNECTION_LOST and not booking.is_provider_reachable
     is_repriced = (
         booking.mode == BookingMode.INSTANT

@@ -12,8 +12,8 @@ from anamel.core.database import db
 from anamel.core.realtime import ServerEvent
 from anamel.features.accounts.models import User
 from anamel.features.bookings import call_operations
-from anamel.features.bookings.models import Booking, BookingStatus, EndReason
-from anamel.features.bookings.settlement import settle_call
+from anamel.features.bookings.deadlines import apply_deadline
+from anamel.features.bookings.models import Booking, BookingStatus
 from anamel.features.bookings.transitions import lock_booking
 from anamel.features.calls.models import Call
 from anamel.features.calls.relay import list_texts
@@ -65,21 +65,23 @@ def list_unreported_booking_ids() -> Sequence[uuid.UUID]:
     statement = (
         select(Booking.id)
         .join(Call)
-        .where(Booking.status == BookingStatus.IN_CALL)
+        .where(Booking.status == BookingStatus.IN_CALL, Booking.disconnected_at.is_(None))
         .where(Call.last_connected_at < get_current_time() - REPORT_TIMEOUT)
     )
     return db.session.scalars(statement).all()
 
 
 def end_unreported_call(booking_id: uuid.UUID) -> None:
-    """End a call that neither phone reports any more, and bill it up to the last report."""
+    """Interrupt a call from its last report, which ends it unless it is a scheduled one."""
     booking = lock_booking(booking_id)
     last_connected_at = db.session.scalar(
         select(Call.last_connected_at).filter_by(booking_id=booking_id)
     )
     if (
         booking.status == BookingStatus.IN_CALL
+        and booking.disconnected_at is None
         and last_connected_at is not None
         and last_connected_at < get_current_time() - REPORT_TIMEOUT
     ):
-        settle_call(booking, EndReason.CONNECTION_LOST, last_connected_at)
+        call_operations.interrupt_call(booking, last_connected_at)
+        apply_deadline(booking)

@@ -54,11 +54,11 @@ function HomeScreen() {
   );
 }
 
-async function openRoute(name) {
+async function openRoute(name, params = {}) {
   await renderScreens({ Home: HomeScreen, Ring: CallScreen, Call: CallScreen });
   if (name) {
     await act(async () =>
-      navigationRef.navigate(name, { bookingId: BOOKING_ID }),
+      navigationRef.navigate(name, { bookingId: BOOKING_ID, ...params }),
     );
   }
 }
@@ -261,4 +261,41 @@ test('going back during a call asks first', async () => {
 
   await screen.findByText('End the call?');
   expect(connection.close).not.toHaveBeenCalled();
+});
+
+test("the order's consent holds when the answer comes before the ring screen", async () => {
+  changeBooking({ status: 'confirmed' });
+
+  await openRoute('Ring', { consentsToRecording: true });
+
+  await waitFor(() =>
+    expect(listSentPayloads('call:join')[0].consentsToRecording).toBe(true),
+  );
+});
+
+describe('an interrupted appointment', () => {
+  async function interruptCall(providerLostAt) {
+    const connection = await connectCall();
+    await act(async () => connection.options.onStateChange('disconnected'));
+    await receiveEvent(
+      'booking:update',
+      changeBooking({ mode: 'remote', providerLostAt }),
+    );
+  }
+
+  test('it says that the session stays open', async () => {
+    await interruptCall(null);
+
+    expect(
+      screen.getByText(/stays open until its time ends/),
+    ).toBeOnTheScreen();
+  });
+
+  test("ending it refunds the unused minutes once the interpreter's 30 s are over", async () => {
+    await interruptCall(getTime(-60));
+
+    await press('End');
+
+    await screen.findByText("You get back the minutes you didn't use.");
+  });
 });

@@ -22,6 +22,7 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { ControlButton } from '@/src/components/blocks/ControlButton';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { ExtensionOffer } from '@/src/components/blocks/ExtensionOffer';
+import type { ConsentProps } from '@/src/components/blocks/RecordingConsent';
 import type { LocalMedia } from '@/src/device/webrtc/types';
 import type { CallMedia } from '@/src/hooks/useCallMedia';
 import { createStyles, sizes, spacing } from '@/src/theme';
@@ -29,8 +30,8 @@ import { createStyles, sizes, spacing } from '@/src/theme';
 import { CallHeader } from './CallHeader';
 import { CallSession } from './CallSession';
 import { CallTexts } from './CallTexts';
-import type { ConsentProps } from './RecordingConsent';
 import { RemoteView } from './RemoteView';
+import { getWaitingNote } from './callRules';
 
 const EXTENSION_OFFER_MS = 60_000;
 const MAX_NOTICES_HEIGHT_FRACTION = 0.45;
@@ -90,6 +91,7 @@ export function LiveCall({
   const isEndingSoon =
     booking.callEndsAt !== null &&
     Date.parse(booking.callEndsAt) - serverTime <= EXTENSION_OFFER_MS;
+  const note = getWaitingNote(booking, isCaller, serverTime);
   const controlSize = isTyping ? sizes.touchTarget : undefined;
   useVibrationOnChange(state.status === 'connected');
   useVibrationOnChange(receivedCount);
@@ -123,11 +125,7 @@ export function LiveCall({
         />
         <RemoteView
           name={name}
-          waitingNote={
-            isCaller && booking.mode === 'remote' && !booking.connectedAt
-              ? t('call.waitingNote')
-              : undefined
-          }
+          note={note && t(`call.note.${note}`)}
           {...state}
         />
         <ScrollView

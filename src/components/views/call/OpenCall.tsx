@@ -34,6 +34,8 @@ interface OpenCallProps {
   isCaller: boolean;
   /** True for a caller who comes from the payment, and joins as soon as the call is answered. */
   joinsAutomatically: boolean;
+  /** The consent to recording that the caller gave with the order. */
+  initialConsent: boolean;
   onBookingChange: (booking: Booking) => unknown;
 }
 
@@ -42,6 +44,7 @@ export function OpenCall({
   booking,
   isCaller,
   joinsAutomatically,
+  initialConsent,
   onBookingChange,
 }: OpenCallProps) {
   const { t } = useTranslation();
@@ -51,7 +54,8 @@ export function OpenCall({
   const [hasJoined, setHasJoined] = useState(
     joinsAutomatically || (isCaller && isRinging(booking)),
   );
-  const [consentsToRecording, setConsentsToRecording] = useState(false);
+  const [consentsToRecording, setConsentsToRecording] =
+    useState(initialConsent);
   const [phase, setPhase] = useState<
     'active' | 'confirmingEnd' | 'ending' | 'left'
   >('active');
@@ -62,7 +66,7 @@ export function OpenCall({
   );
   const reference = { bookingId: booking.id };
   const name = getOtherParty(booking, isCaller)?.name ?? '';
-  const consequence = getEndConsequence(booking, isCaller);
+  const consequence = getEndConsequence(booking, isCaller, serverTime);
 
   const answering = useAction(async () => {
     // The camera opens while the answer travels.

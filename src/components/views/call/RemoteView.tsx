@@ -12,25 +12,21 @@ import type { CallState } from './CallSession';
 
 interface RemoteViewProps extends Pick<CallState, 'remoteStream'> {
   name: string;
-  /** Shown while the other side has not joined. */
-  waitingNote?: string;
+  /** Shown while there is no video. */
+  note?: string;
   status: CallState['status'] | 'ending';
 }
 
 /** The other side's whole picture. Nothing is drawn over it while it is live. */
 export function RemoteView({
   name,
-  waitingNote,
+  note,
   status,
   remoteStream,
 }: RemoteViewProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { VideoView } = getDeviceAdapters().webrtc;
-  const notes: Partial<Record<typeof status, string>> = {
-    waiting: waitingNote,
-    reconnecting: t('call.reconnectingNote'),
-  };
   return (
     <Column grow testID="remote-view" style={{ overflow: 'hidden' }}>
       {remoteStream && (
@@ -63,9 +59,9 @@ export function RemoteView({
               {t(`call.status.${status}`, { name })}
             </Text>
           </Row>
-          {!!notes[status] && (
+          {!!note && (
             <Text variant="caption" color="onDark" align="center">
-              {notes[status]}
+              {note}
             </Text>
           )}
         </Column>

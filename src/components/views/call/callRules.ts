@@ -12,10 +12,35 @@ export function isRinging({ mode, status }: Booking): boolean {
   return mode === 'instant' && (status === 'paid' || status === 'quoted');
 }
 
+function isProviderLost(
+  { providerLostAt }: Booking,
+  serverTime: number,
+): boolean {
+  return !!providerLostAt && Date.parse(providerLostAt) <= serverTime;
+}
+
+/** What to tell a side that has no video of the other, if anything. */
+export function getWaitingNote(
+  booking: Booking,
+  isCaller: boolean,
+  serverTime: number,
+): 'providerLate' | 'reconnecting' | 'rejoining' | 'providerLost' | undefined {
+  if (booking.mode === 'instant') {
+    return booking.connectedAt ? 'reconnecting' : undefined;
+  }
+  if (!booking.connectedAt) {
+    return isCaller ? 'providerLate' : undefined;
+  }
+  return isCaller && isProviderLost(booking, serverTime)
+    ? 'providerLost'
+    : 'rejoining';
+}
+
 /** What hanging up now costs, or undefined when it only leaves an appointment's waiting room. */
 export function getEndConsequence(
-  { mode, status }: Booking,
+  booking: Booking,
   isCaller: boolean,
+  serverTime: number,
 ):
   | 'fullRefund'
   | 'unusedRefund'
@@ -23,6 +48,7 @@ export function getEndConsequence(
   | 'callerRefund'
   | 'usedMinutesEarned'
   | undefined {
+  const { mode, status } = booking;
   if (status !== 'in_call') {
     const instantConsequence = isCaller ? 'fullRefund' : 'callerRefund';
     return mode === 'instant' ? instantConsequence : undefined;
@@ -30,7 +56,9 @@ export function getEndConsequence(
   if (!isCaller) {
     return 'usedMinutesEarned';
   }
-  return mode === 'instant' ? 'unusedRefund' : 'noRefund';
+  return mode === 'instant' || isProviderLost(booking, serverTime)
+    ? 'unusedRefund'
+    : 'noRefund';
 }
 
 export function getOutcome({
