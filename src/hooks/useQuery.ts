@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import useSWR from 'swr';
 
-import { ApiError, hasErrorCode } from '@/src/api/errors';
+import { ApiError } from '@/src/api/errors';
 import { readCachedQuery, writeCachedQuery } from '@/src/store/queryCacheStore';
 import { useIsSignedIn } from '@/src/store/sessionStore';
 
@@ -44,7 +44,8 @@ export function useOfflineFallback<Data>(
     }
   }, [isSignedIn, cacheKey, fetchedData]);
 
-  const isWithdrawn = hasErrorCode(error, 'not_found', 'forbidden');
+  const isWithdrawn =
+    error instanceof ApiError && [403, 404].includes(error.status);
   const data = isWithdrawn ? undefined : (fetchedData ?? cachedData);
   return {
     data,
