@@ -2,7 +2,6 @@ import { type Schemas, callApi } from './client';
 import { getLessonParams } from './courses';
 
 export type Submission = Schemas['Submission'];
-export type SubmissionSummary = Schemas['SubmissionSummary'];
 export type SubmissionStatus = Submission['status'];
 
 function getSubmissionParams(submissionId: string) {

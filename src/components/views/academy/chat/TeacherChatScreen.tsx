@@ -10,6 +10,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { fetchMessages, fetchThread } from '@/src/api/chat';
 import { Badge } from '@/src/components/atoms/Badge';
 import { IconButton } from '@/src/components/atoms/IconButton';
+import { Notice } from '@/src/components/atoms/Notice';
 import { Spinner } from '@/src/components/atoms/Spinner';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
@@ -83,13 +84,20 @@ export function TeacherChatScreen() {
   const { t } = useTranslation();
   const { threadId } = useRouteParams<'TeacherChat'>();
   const [isReporting, setIsReporting] = useState(false);
-  const thread = useQuery(`academy/threads/${threadId}`, () =>
-    fetchThread(threadId),
-  ).data;
+  const { data: thread, refresh: refreshThread } = useQuery(
+    `academy/threads/${threadId}`,
+    () => fetchThread(threadId),
+  );
   const history = usePagedQuery(`academy/messages/${threadId}`, (cursor) =>
     fetchMessages(threadId, cursor),
   );
   const rows = useChatRows(threadId, history.data ?? []);
+
+  function closeReportSheet(): void {
+    setIsReporting(false);
+    // The sheet may have blocked the peer.
+    void refreshThread();
+  }
 
   return (
     <Screen
@@ -104,7 +112,13 @@ export function TeacherChatScreen() {
           />
         )
       }
-      footer={history.data && <Composer key={threadId} threadId={threadId} />}
+      footer={
+        thread?.isTeacherUnavailable ? (
+          <Notice message={t('chat.unavailable', { name: thread.peer.name })} />
+        ) : (
+          history.data && <Composer key={threadId} threadId={threadId} />
+        )
+      }
     >
       {thread && (
         <Text variant="caption" color="secondaryText" align="center">
@@ -137,7 +151,7 @@ export function TeacherChatScreen() {
       {thread && (
         <ReportSheet
           isOpen={isReporting}
-          onClose={() => setIsReporting(false)}
+          onClose={closeReportSheet}
           user={thread.peer}
         />
       )}

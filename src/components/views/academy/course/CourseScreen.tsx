@@ -14,14 +14,15 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { QueryState } from '@/src/components/blocks/QueryState';
 import { Screen } from '@/src/components/blocks/Screen';
-import { useProfile } from '@/src/hooks/useProfile';
 import { type Query, useQuery } from '@/src/hooks/useQuery';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
+import { useSessionStore } from '@/src/store/sessionStore';
 
 import { ChatButton } from '../shared/ChatButton';
 import { CourseHero } from '../shared/CourseHero';
 import { ItemIcon } from '../shared/ItemIcon';
 import { QueryScreen } from '../shared/QueryScreen';
+import { TeacherUnavailableNotice } from '../shared/TeacherUnavailableNotice';
 import { type OutlineItem, formatCoursePrice } from '../shared/outline';
 import { EnrollmentSheet } from './EnrollmentSheet';
 import { buildProgressItems, findNextItem } from './courseProgress';
@@ -77,7 +78,9 @@ function CourseContent({ query, detail }: CourseContentProps) {
   const navigation = useNavigation();
   const [isEnrolling, setIsEnrolling] = useState(false);
   const { course, enrollment } = detail;
-  const isOwnCourse = useProfile().data?.id === course.teacher.id;
+  const isOwnCourse = useSessionStore(
+    ({ userId }) => userId === course.teacher.id,
+  );
   const items = buildProgressItems(detail);
   const nextItem = enrollment ? findNextItem(items) : undefined;
 
@@ -142,6 +145,7 @@ function CourseContent({ query, detail }: CourseContentProps) {
       <QueryState query={query}>
         {() => <ProgressHero detail={detail} />}
       </QueryState>
+      {enrollment?.isTeacherUnavailable && <TeacherUnavailableNotice />}
       <Column gap="xs">
         {items.map((item) => {
           const openState = item === nextItem ? 'current' : 'open';

@@ -19,13 +19,15 @@ import { Screen } from '@/src/components/blocks/Screen';
 
 import { ChatButton } from '../shared/ChatButton';
 import { TeacherName } from '../shared/TeacherName';
+import { TeacherUnavailableNotice } from '../shared/TeacherUnavailableNotice';
 import { VideoComparison } from './VideoComparison';
 
 export function LearnerFeedback({ submission }: { submission: Submission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const { lesson, teacher, feedback, feedbackVideo } = submission;
+  const { lesson, teacher, feedback, feedbackVideo, isTeacherUnavailable } =
+    submission;
 
   async function deleteAttempt(): Promise<void> {
     await deleteSubmission(submission.id);
@@ -48,6 +50,7 @@ export function LearnerFeedback({ submission }: { submission: Submission }) {
             grow
             icon={Video}
             label={t('submission.recordAgain')}
+            disabled={isTeacherUnavailable}
             onPress={() =>
               navigation.navigate('RecordSign', { lessonId: lesson.id })
             }
@@ -64,9 +67,11 @@ export function LearnerFeedback({ submission }: { submission: Submission }) {
           { label: t('submission.ownVideo'), source: submission.video },
         ]}
       />
-      {submission.status === 'submitted' ? (
+      {isTeacherUnavailable && <TeacherUnavailableNotice />}
+      {submission.status === 'submitted' && !isTeacherUnavailable && (
         <Notice icon={Clock} message={t('submission.waiting')} />
-      ) : (
+      )}
+      {submission.status === 'reviewed' && (
         <Card tint="brandSurface" gap="sm">
           <Row gap="sm">
             <Avatar name={teacher.name} size={48} />

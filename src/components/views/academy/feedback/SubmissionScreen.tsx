@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { fetchSubmission } from '@/src/api/submissions';
-import { useProfile } from '@/src/hooks/useProfile';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
+import { useSessionStore } from '@/src/store/sessionStore';
 
 import { QueryScreen } from '../shared/QueryScreen';
 import { useSignedQuery } from '../shared/useSignedQuery';
@@ -13,7 +13,7 @@ import { LearnerFeedback } from './LearnerFeedback';
 export function SubmissionScreen() {
   const { t } = useTranslation();
   const { submissionId } = useRouteParams<'Submission'>();
-  const userId = useProfile().data?.id;
+  const userId = useSessionStore((state) => state.userId);
   const query = useSignedQuery(`academy/submissions/${submissionId}`, () =>
     fetchSubmission(submissionId),
   );

@@ -28,6 +28,7 @@ import { useRouteParams } from '@/src/hooks/useRouteParams';
 import { showToast } from '@/src/store/toastStore';
 
 import { QueryScreen } from '../shared/QueryScreen';
+import { TeacherUnavailableNotice } from '../shared/TeacherUnavailableNotice';
 import { useSignedQuery } from '../shared/useSignedQuery';
 import { AttemptList } from './AttemptList';
 
@@ -116,14 +117,18 @@ function LessonContent({ detail, onChange }: LessonContentProps) {
       )}
       {!!lesson.description && <Text>{lesson.description}</Text>}
       <Column gap="xs">
-        <ListRow
-          title={t('lesson.record')}
-          subtitle={t('lesson.recordHint')}
-          leading={<IconTile icon={Video} tone="accent" />}
-          onPress={() =>
-            navigation.navigate('RecordSign', { lessonId: lesson.id })
-          }
-        />
+        {detail.isTeacherUnavailable ? (
+          <TeacherUnavailableNotice />
+        ) : (
+          <ListRow
+            title={t('lesson.record')}
+            subtitle={t('lesson.recordHint')}
+            leading={<IconTile icon={Video} tone="accent" />}
+            onPress={() =>
+              navigation.navigate('RecordSign', { lessonId: lesson.id })
+            }
+          />
+        )}
         {lesson.signIds.length > 0 && (
           <ListRow
             title={t('practice.title')}

@@ -19,6 +19,7 @@ import { useAction } from '@/src/hooks/useAction';
 import type { useQuery } from '@/src/hooks/useQuery';
 
 import { ChatButton } from '../shared/ChatButton';
+import { TeacherUnavailableNotice } from '../shared/TeacherUnavailableNotice';
 import { LiveSummary } from './LiveSummary';
 
 interface LearnerLiveLessonProps {
@@ -31,6 +32,9 @@ function LearnerStatus({ lesson }: { lesson: LiveLesson }) {
   const { t } = useTranslation();
   if (lesson.isCompleted) {
     return <Notice tone="success" message={t('liveLesson.attended')} />;
+  }
+  if (lesson.isTeacherUnavailable) {
+    return <TeacherUnavailableNotice />;
   }
   if (lesson.phase === 'ended') {
     return <Notice message={t('liveLesson.missed')} />;
@@ -63,7 +67,7 @@ export function LearnerLiveLesson({
   });
 
   function getMainAction(): ButtonProps {
-    if (phase === 'ended') {
+    if (phase === 'ended' || lesson.isTeacherUnavailable) {
       return {
         label: t('quiz.backToCourse'),
         onPress: () => navigation.goBack(),
