@@ -13,12 +13,9 @@ export function readDraft<Draft>(key: string): Draft | undefined {
   return useDraftStore.getState()[key] as Draft | undefined;
 }
 
+/** An undefined `draft` deletes the stored one. */
 export function writeDraft(key: string, draft: unknown): void {
   useDraftStore.setState({ [key]: draft });
-}
-
-export function deleteDraft(key: string): void {
-  useDraftStore.setState(({ [key]: _draft, ...drafts }) => drafts, true);
 }
 
 registerLocalData({

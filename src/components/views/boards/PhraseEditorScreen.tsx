@@ -1,23 +1,17 @@
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { object, string } from 'yup';
 
-import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Column } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { BoardChips } from '@/src/components/blocks/BoardChips';
-import { DraftNotice } from '@/src/components/blocks/DraftNotice';
-import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
-import { Screen } from '@/src/components/blocks/Screen';
-import { useAction } from '@/src/hooks/useAction';
-import { useFormDraft } from '@/src/hooks/useFormDraft';
+import { useDraftForm } from '@/src/hooks/useDraftForm';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 import { getLanguage } from '@/src/locale/i18n';
 import { BOARD_CATEGORIES } from '@/src/locale/phrases';
@@ -84,7 +78,6 @@ function readSavedFields({
 
 export function PhraseEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const params = useRouteParams<'PhraseEditor'>();
   const textNames =
     getLanguage() === 'ar'
@@ -94,66 +87,42 @@ export function PhraseEditorScreen() {
   // A save that is retried reuses the id, so that it adds one phrase.
   const [phraseId] = useState(() => params.phraseId ?? randomUUID());
   const [savedFields] = useState(() => readSavedFields(params));
-  const [restoredDraft, setRestoredDraft] = useState(
-    () => usePhrasesStore.getState().drafts[draftKey],
-  );
   const isFull = usePhrasesStore(
     ({ records }) =>
       records.length >= MAX_PHRASE_COUNT &&
       !records.some(({ value }) => value.id === phraseId),
   );
-  const { control, handleSubmit, reset, subscribe } = useForm({
-    defaultValues: restoredDraft ?? savedFields,
-    resolver: yupResolver(
-      createPhraseSchema(textNames[0], t('phraseEditor.textRequired')),
-    ),
+  const draftForm = useDraftForm({
+    savedValues: savedFields,
+    schema: createPhraseSchema(textNames[0], t('phraseEditor.textRequired')),
+    readDraft: () => usePhrasesStore.getState().drafts[draftKey],
+    writeDraft: (draft) => setPhraseDraft(draftKey, draft),
   });
-  useFormDraft(subscribe, savedFields, (draft) =>
-    setPhraseDraft(draftKey, draft),
-  );
+  const { control } = draftForm.form;
 
-  const submission = useAction(
-    handleSubmit(async (fields) => {
-      // A vowelled form that was left as it was would speak the previous wording.
-      const isVowelledTextStale =
-        params.phraseId !== undefined &&
-        fields.textAr !== savedFields.textAr &&
-        fields.vowelledText === savedFields.vowelledText;
-      const vowelledText = isVowelledTextStale ? '' : fields.vowelledText;
-      await savePhrase({ ...fields, vowelledText }, phraseId);
-      setPhraseDraft(draftKey, undefined);
-      useBoardsStore.setState({ category: 'custom' });
-      navigation.goBack();
-    }),
-  );
-
-  function discardDraft(): void {
-    reset(savedFields);
-    setPhraseDraft(draftKey, undefined);
-    setRestoredDraft(undefined);
+  async function saveValues(fields: PhraseFields): Promise<void> {
+    // A vowelled form that was left as it was would speak the previous wording.
+    const isVowelledTextStale =
+      params.phraseId !== undefined &&
+      fields.textAr !== savedFields.textAr &&
+      fields.vowelledText === savedFields.vowelledText;
+    const vowelledText = isVowelledTextStale ? '' : fields.vowelledText;
+    await savePhrase({ ...fields, vowelledText }, phraseId);
+    useBoardsStore.setState({ category: 'custom' });
   }
 
   return (
-    <Screen
+    <DraftFormScreen
       title={t(
         params.phraseId ? 'phraseEditor.editTitle' : 'phraseEditor.addTitle',
       )}
-      footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <Button
-            label={t('common.save')}
-            disabled={isFull}
-            isLoading={submission.isPending}
-            onPress={() => submission.run()}
-          />
-        </>
-      }
+      draftForm={draftForm}
+      isSubmitDisabled={isFull}
+      onSave={saveValues}
     >
       {isFull && (
         <Notice tone="danger" message={t('errors.phrase_limit_reached')} />
       )}
-      {restoredDraft && <DraftNotice onDiscard={discardDraft} />}
       <Controller
         control={control}
         name="icon"
@@ -192,6 +161,6 @@ export function PhraseEditorScreen() {
           )}
         />
       </Column>
-    </Screen>
+    </DraftFormScreen>
   );
 }

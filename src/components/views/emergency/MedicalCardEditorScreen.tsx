@@ -1,14 +1,11 @@
-import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import Phone from 'lucide-react-native/icons/phone';
 
-import { Button } from '@/src/components/atoms/Button';
 import { Card } from '@/src/components/atoms/Card';
 import { Chip } from '@/src/components/atoms/Chip';
 import type { IconComponent } from '@/src/components/atoms/Icon';
@@ -16,15 +13,13 @@ import { IconTile } from '@/src/components/atoms/IconTile';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
-import { DraftNotice } from '@/src/components/blocks/DraftNotice';
-import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
 import { GrammaticalGenderSwitch } from '@/src/components/blocks/GrammaticalGenderSwitch';
-import { Screen } from '@/src/components/blocks/Screen';
 import { isolateLeftToRight } from '@/src/helpers/text';
-import { useAction } from '@/src/hooks/useAction';
-import { useFormDraft } from '@/src/hooks/useFormDraft';
+import { useDraftForm } from '@/src/hooks/useDraftForm';
 import {
+  type MedicalCardDraft,
   saveMedicalCard,
   setMedicalCardDraft,
   useMedicalCardDraftStore,
@@ -105,58 +100,27 @@ function BloodTypeChips({ value, onChange }: BloodTypeChipsProps) {
 
 export function MedicalCardEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const savedValues = convertToDraft(useMedicalDetails());
   const defaultTemplate = useDefaultSmsTemplate();
-  const [restoredDraft, setRestoredDraft] = useState(
-    () => useMedicalCardDraftStore.getState().draft,
-  );
-  const hasDraft = useMedicalCardDraftStore(
-    (state) => state.draft !== undefined,
-  );
-  const { control, handleSubmit, reset, subscribe, formState } = useForm({
-    // A card that syncs in while the editor is untouched replaces the form's values.
-    values: hasDraft ? undefined : savedValues,
-    defaultValues: restoredDraft ?? savedValues,
-    resolver: yupResolver(createMedicalCardSchema()),
+  const draftForm = useDraftForm({
+    savedValues: convertToDraft(useMedicalDetails()),
+    schema: createMedicalCardSchema(),
+    readDraft: () => useMedicalCardDraftStore.getState().draft,
+    writeDraft: setMedicalCardDraft,
   });
-  useFormDraft(subscribe, savedValues, setMedicalCardDraft);
+  const { control } = draftForm.form;
 
-  const submission = useAction(
-    handleSubmit(async (values) => {
-      await saveMedicalCard(convertToDetails(values));
-      setMedicalCardDraft(undefined);
-      showToast(t('common.saved'));
-      navigation.goBack();
-    }),
-  );
-
-  function discardDraft(): void {
-    reset(savedValues);
-    setMedicalCardDraft(undefined);
-    setRestoredDraft(undefined);
+  async function saveValues(values: MedicalCardDraft): Promise<void> {
+    await saveMedicalCard(convertToDetails(values));
+    showToast(t('common.saved'));
   }
 
   return (
-    <Screen
+    <DraftFormScreen
       title={t('medicalCard.editorTitle')}
-      footer={
-        <>
-          {Object.keys(formState.errors).length > 0 && (
-            <Notice tone="danger" message={t('errors.invalid_input')} />
-          )}
-          <ErrorNotice error={submission.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={submission.isPending}
-            onPress={() => submission.run()}
-          />
-        </>
-      }
+      draftForm={draftForm}
+      onSave={saveValues}
     >
-      {restoredDraft ? (
-        <DraftNotice onDiscard={discardDraft} />
-      ) : (
+      {!draftForm.isRestored && (
         <Notice tone="brand" icon={Lock} message={t('medicalCard.privacy')} />
       )}
       <Section icon={Phone} title={t('medicalCard.contact')}>
@@ -205,6 +169,6 @@ export function MedicalCardEditorScreen() {
           <MedicalListField key={name} control={control} name={name} />
         ))}
       </Section>
-    </Screen>
+    </DraftFormScreen>
   );
 }

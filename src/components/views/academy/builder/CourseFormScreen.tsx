@@ -14,13 +14,13 @@ import { Card } from '@/src/components/atoms/Card';
 import { Emoji } from '@/src/components/atoms/Emoji';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
 import { formatAmount } from '@/src/helpers/money';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 
-import { FormScreen } from '../shared/FormScreen';
 import { COURSE_TOPICS, TOPIC_EMOJIS } from '../shared/courseTopics';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useKeyedForm } from '../shared/useKeyedForm';
 import { ChoiceField } from './ChoiceField';
 import { CourseLoader } from './CourseLoader';
 import { DescribedFields } from './DescribedFields';
@@ -87,7 +87,7 @@ function TopicField({ control }: { control: Control<CourseValues> }) {
 function CourseForm({ course }: { course?: Course }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draftForm = useDraftForm<CourseValues>(
+  const draftForm = useKeyedForm<CourseValues>(
     `course/${course?.id ?? 'new'}`,
     () => ({
       ...createDescribedValues(course),
@@ -101,21 +101,21 @@ function CourseForm({ course }: { course?: Course }) {
 
   async function saveValues({ id, price, ...values }: CourseValues) {
     await saveCourse(id, { ...values, price: parsePrice(price) });
-    if (course) {
-      navigation.goBack();
-    } else {
-      navigation.dispatch(
-        StackActions.replace('CourseBuilder', { courseId: id }),
-      );
-    }
+  }
+
+  function openBuilder({ id }: CourseValues): void {
+    navigation.dispatch(
+      StackActions.replace('CourseBuilder', { courseId: id }),
+    );
   }
 
   return (
-    <FormScreen
+    <DraftFormScreen
       title={t(course ? 'builder.editDetails' : 'teacherCourses.create')}
       draftForm={draftForm}
       submitLabel={course ? undefined : t('common.continue')}
       onSave={saveValues}
+      onLeave={course ? undefined : openBuilder}
     >
       <DescribedFields control={control} />
       <ChoiceField
@@ -134,6 +134,6 @@ function CourseForm({ course }: { course?: Course }) {
         maxLength={10}
       />
       <TopicField control={control} />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -1,17 +1,14 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useNavigation } from '@react-navigation/native';
-
 import type { Lesson } from '@/src/api/courses';
 import { saveRecordedLesson } from '@/src/api/teacherCourses';
-import { useRouteParams } from '@/src/hooks/useRouteParams';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 
-import { FormScreen } from '../shared/FormScreen';
 import { VideoField } from '../shared/VideoField';
-import { useDraftForm } from '../shared/useDraftForm';
-import { CourseLoader } from './CourseLoader';
+import { useKeyedForm } from '../shared/useKeyedForm';
 import { DescribedFields } from './DescribedFields';
+import { type ItemFormProps, ItemLoader } from './ItemLoader';
 import { PracticeSignsField } from './PracticeSignsField';
 import {
   type DescribedValues,
@@ -26,30 +23,23 @@ interface LessonValues extends DescribedValues {
 
 export function LessonFormScreen() {
   const { t } = useTranslation();
-  const { courseId, itemId } = useRouteParams<'LessonForm'>();
   return (
-    <CourseLoader courseId={courseId} title={t('lessonForm.title')}>
-      {({ lessons }) => (
-        <LessonForm
-          courseId={courseId}
-          lesson={lessons.find(({ id }) => id === itemId)}
-        />
-      )}
-    </CourseLoader>
+    <ItemLoader
+      title={t('lessonForm.title')}
+      getItems={({ lessons }) => lessons}
+      Form={LessonForm}
+    />
   );
 }
 
 function LessonForm({
+  title,
   courseId,
-  lesson,
-}: {
-  courseId: string;
-  lesson?: Lesson;
-}) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const draftForm = useDraftForm<LessonValues>(
-    `lesson/${lesson?.id ?? courseId}`,
+  item: lesson,
+  draftId,
+}: ItemFormProps<Lesson>) {
+  const draftForm = useKeyedForm<LessonValues>(
+    `lesson/${draftId}`,
     () => ({
       ...createDescribedValues(lesson),
       videoId: lesson?.video?.id ?? '',
@@ -61,15 +51,10 @@ function LessonForm({
 
   async function saveValues({ id, ...values }: LessonValues) {
     await saveRecordedLesson(courseId, id, values);
-    navigation.goBack();
   }
 
   return (
-    <FormScreen
-      title={t('lessonForm.title')}
-      draftForm={draftForm}
-      onSave={saveValues}
-    >
+    <DraftFormScreen title={title} draftForm={draftForm} onSave={saveValues}>
       <Controller
         control={control}
         name="videoId"
@@ -91,6 +76,6 @@ function LessonForm({
           <PracticeSignsField signIds={field.value} onChange={field.onChange} />
         )}
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

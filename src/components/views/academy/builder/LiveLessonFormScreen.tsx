@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import spiralCalendar from '@iconify-icons/fluent-emoji-flat/spiral-calendar';
-import { useNavigation } from '@react-navigation/native';
 import { addDays } from 'date-fns/addDays';
 import { startOfHour } from 'date-fns/startOfHour';
 import { startOfToday } from 'date-fns/startOfToday';
@@ -10,14 +9,13 @@ import { startOfToday } from 'date-fns/startOfToday';
 import type { Lesson } from '@/src/api/courses';
 import { saveLiveLesson } from '@/src/api/teacherCourses';
 import { DateTimeField } from '@/src/components/blocks/DateTimeField';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 import { Illustration } from '@/src/components/blocks/Illustration';
-import { useRouteParams } from '@/src/hooks/useRouteParams';
 
-import { FormScreen } from '../shared/FormScreen';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useKeyedForm } from '../shared/useKeyedForm';
 import { ChoiceField } from './ChoiceField';
-import { CourseLoader } from './CourseLoader';
 import { DescribedFields } from './DescribedFields';
+import { type ItemFormProps, ItemLoader } from './ItemLoader';
 import {
   type DescribedValues,
   createDescribedValues,
@@ -33,30 +31,24 @@ interface LiveLessonValues extends DescribedValues {
 
 export function LiveLessonFormScreen() {
   const { t } = useTranslation();
-  const { courseId, itemId } = useRouteParams<'LiveLessonForm'>();
   return (
-    <CourseLoader courseId={courseId} title={t('liveLesson.title')}>
-      {({ lessons }) => (
-        <LiveLessonForm
-          courseId={courseId}
-          lesson={lessons.find(({ id }) => id === itemId)}
-        />
-      )}
-    </CourseLoader>
+    <ItemLoader
+      title={t('liveLesson.title')}
+      getItems={({ lessons }) => lessons}
+      Form={LiveLessonForm}
+    />
   );
 }
 
 function LiveLessonForm({
+  title,
   courseId,
-  lesson,
-}: {
-  courseId: string;
-  lesson?: Lesson;
-}) {
+  item: lesson,
+  draftId,
+}: ItemFormProps<Lesson>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const draftForm = useDraftForm<LiveLessonValues>(
-    `liveLesson/${lesson?.id ?? courseId}`,
+  const draftForm = useKeyedForm<LiveLessonValues>(
+    `liveLesson/${draftId}`,
     () => ({
       ...createDescribedValues(lesson),
       liveAt:
@@ -74,15 +66,10 @@ function LiveLessonForm({
 
   async function saveValues({ id, ...values }: LiveLessonValues) {
     await saveLiveLesson(courseId, id, values);
-    navigation.goBack();
   }
 
   return (
-    <FormScreen
-      title={t('liveLesson.title')}
-      draftForm={draftForm}
-      onSave={saveValues}
-    >
+    <DraftFormScreen title={title} draftForm={draftForm} onSave={saveValues}>
       <Illustration emoji={spiralCalendar} />
       <DescribedFields control={control} />
       <DateTimeField
@@ -105,6 +92,6 @@ function LiveLessonForm({
         choices={DURATIONS_IN_MINUTES}
         getLabel={String}
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

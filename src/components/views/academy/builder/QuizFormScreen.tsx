@@ -1,17 +1,15 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { type TeacherQuiz, saveQuiz } from '@/src/api/teacherCourses';
 import { Button } from '@/src/components/atoms/Button';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
-import { useRouteParams } from '@/src/hooks/useRouteParams';
 
-import { FormScreen } from '../shared/FormScreen';
-import { useDraftForm } from '../shared/useDraftForm';
-import { CourseLoader } from './CourseLoader';
+import { useKeyedForm } from '../shared/useKeyedForm';
+import { type ItemFormProps, ItemLoader } from './ItemLoader';
 import { QuestionEditor } from './QuestionEditor';
 import {
   MAX_QUESTION_COUNT,
@@ -25,30 +23,24 @@ import {
 
 export function QuizFormScreen() {
   const { t } = useTranslation();
-  const { courseId, itemId } = useRouteParams<'QuizForm'>();
   return (
-    <CourseLoader courseId={courseId} title={t('quiz.title')}>
-      {({ quizzes }) => (
-        <QuizForm
-          courseId={courseId}
-          quiz={quizzes.find(({ id }) => id === itemId)}
-        />
-      )}
-    </CourseLoader>
+    <ItemLoader
+      title={t('quiz.title')}
+      getItems={({ quizzes }) => quizzes}
+      Form={QuizForm}
+    />
   );
 }
 
 function QuizForm({
+  title,
   courseId,
-  quiz,
-}: {
-  courseId: string;
-  quiz?: TeacherQuiz;
-}) {
+  item: quiz,
+  draftId,
+}: ItemFormProps<TeacherQuiz>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const draftForm = useDraftForm<QuizValues>(
-    `quiz/${quiz?.id ?? courseId}`,
+  const draftForm = useKeyedForm<QuizValues>(
+    `quiz/${draftId}`,
     () => createQuizValues(quiz),
     createQuizSchema(),
   );
@@ -59,9 +51,14 @@ function QuizForm({
     name: 'questions',
   });
 
-  async function saveValues({ id, title, passMark, questions }: QuizValues) {
+  async function saveValues({
+    id,
+    passMark,
+    questions,
+    ...values
+  }: QuizValues) {
     await saveQuiz(courseId, id, {
-      title,
+      ...values,
       passMark: parsePassMark(passMark),
       questions: questions.map(
         ({ prompt, mediaId, options, correctIndex }) => ({
@@ -72,15 +69,10 @@ function QuizForm({
         }),
       ),
     });
-    navigation.goBack();
   }
 
   return (
-    <FormScreen
-      title={t('quiz.title')}
-      draftForm={draftForm}
-      onSave={saveValues}
-    >
+    <DraftFormScreen title={title} draftForm={draftForm} onSave={saveValues}>
       <FormTextField
         control={control}
         name="title"
@@ -111,6 +103,6 @@ function QuizForm({
           onPress={() => append(createQuestionValues())}
         />
       )}
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

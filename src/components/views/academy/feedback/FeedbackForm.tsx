@@ -7,12 +7,12 @@ import { object, string } from 'yup';
 
 import { type Submission, giveFeedback } from '@/src/api/submissions';
 import { IconButton } from '@/src/components/atoms/IconButton';
+import { DraftFormScreen } from '@/src/components/blocks/DraftFormScreen';
 import { FormTextField } from '@/src/components/blocks/FormTextField';
 import { showToast } from '@/src/store/toastStore';
 
-import { FormScreen } from '../shared/FormScreen';
 import { VideoField } from '../shared/VideoField';
-import { useDraftForm } from '../shared/useDraftForm';
+import { useKeyedForm } from '../shared/useKeyedForm';
 import { VideoComparison } from './VideoComparison';
 
 interface FeedbackValues {
@@ -24,7 +24,7 @@ export function FeedbackForm({ submission }: { submission: Submission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { learner, lesson, feedback, feedbackVideo } = submission;
-  const draftForm = useDraftForm<FeedbackValues>(
+  const draftForm = useKeyedForm<FeedbackValues>(
     `feedback/${submission.id}`,
     () => ({ text: feedback ?? '', videoId: feedbackVideo?.id ?? '' }),
     object({
@@ -41,11 +41,10 @@ export function FeedbackForm({ submission }: { submission: Submission }) {
   async function sendFeedback({ text, videoId }: FeedbackValues) {
     await giveFeedback(submission.id, { text, videoId: videoId || null });
     showToast(t('feedback.sent'));
-    navigation.goBack();
   }
 
   return (
-    <FormScreen
+    <DraftFormScreen
       title={lesson.title}
       draftForm={draftForm}
       submitLabel={t('feedback.send')}
@@ -88,6 +87,6 @@ export function FeedbackForm({ submission }: { submission: Submission }) {
           />
         )}
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

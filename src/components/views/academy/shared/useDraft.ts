@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { deleteDraft, readDraft, writeDraft } from '@/src/store/draftStore';
+import { readDraft, writeDraft } from '@/src/store/draftStore';
 
 /** State that is kept on the phone under `key` until it is set back to undefined. */
 export function useDraft<Value>(
@@ -11,11 +11,7 @@ export function useDraft<Value>(
     value,
     (newValue) => {
       setValue(newValue);
-      if (newValue === undefined) {
-        deleteDraft(key);
-      } else {
-        writeDraft(key, newValue);
-      }
+      writeDraft(key, newValue);
     },
   ];
 }
