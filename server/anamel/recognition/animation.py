@@ -45,7 +45,6 @@ class Keyframe(TypedDict):
     face: Point
     shoulders: list[Point]
     elbows: list[Point]
-    wrists: list[Point]
     hands: list[list[Point]]
     """Two hands of 21 points in MediaPipe's order. Both are present in every keyframe."""
 
@@ -56,10 +55,6 @@ class Animation:
     points: Array
     """(keyframe, 47, 2): the face, two shoulders, two elbows and two hands."""
 
-    @property
-    def duration_ms(self) -> int:
-        return int(self.times_ms[-1])
-
     def to_keyframes(self) -> list[Keyframe]:
         rounded = self.points.astype(float).round(3).tolist()
         return [
@@ -68,7 +63,6 @@ class Animation:
                 face=points[0],
                 shoulders=points[1:3],
                 elbows=points[3:5],
-                wrists=[points[5], points[26]],
                 hands=[points[5:26], points[26:47]],
             )
             for time_ms, points in zip(self.times_ms, rounded, strict=True)

@@ -1,13 +1,12 @@
 """What a recognition session returns. Imports only the standard library."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Self
 
 MAX_ALTERNATIVE_COUNT = 4
 CONFIDENCE_THRESHOLD = 0.5
-_TATWEEL = "ـ"
 
 
 class Mode(StrEnum):
@@ -59,9 +58,3 @@ class Segment(Candidate):
         """Return the command line's format, which leaves out `starts_word`."""
         alternatives = [alternative.to_json() for alternative in self.alternatives]
         return {**super().to_json(), "tMs": self.t_ms, "alternatives": alternatives}
-
-
-def join_segments(segments: Iterable[Segment]) -> str:
-    """Return the text of `segments`, with letters joined into words."""
-    parts = (f" {segment.text}" if segment.starts_word else segment.text for segment in segments)
-    return "".join(parts).replace(_TATWEEL, "").strip()

@@ -35,7 +35,7 @@ class RecognitionSession:
         is_words_mode = self._mode is Mode.WORDS
         self._personal_examples = tuple(personal_examples) if is_words_mode else ()
         self._recognizer = WordRecognizer(model) if is_words_mode else LetterRecognizer(model)
-        self._tracker: LandmarkTracker | None = LandmarkTracker(is_body_optional=not is_words_mode)
+        self._tracker = LandmarkTracker(is_body_optional=not is_words_mode)
         self.replace_model(model)
 
     def replace_model(self, model: Model) -> None:
@@ -47,8 +47,6 @@ class RecognitionSession:
 
         Frames beyond ten a second, and frames older than the last one, are skipped at no cost.
         """
-        if self._tracker is None:
-            raise RuntimeError("push_frame was called on a closed session")
         _validate_frame(image, time_ms)
         landmarks = self._tracker.track_frame(image, time_ms)
         segments = self._recognizer.push_landmarks(landmarks) if landmarks else []
@@ -57,11 +55,6 @@ class RecognitionSession:
     def finish(self) -> list[Segment]:
         """End the open sign, if any. The session stays usable."""
         return self._recognizer.finish()
-
-    def close(self) -> None:
-        """Discard the open sign and refuse further frames."""
-        self._tracker = None
-        self._recognizer.finish()
 
 
 def _validate_frame(image: Array, time_ms: float) -> None:

@@ -23,11 +23,12 @@ def test_animation_follows_the_hand_and_leaves_out_the_rests():
     keyframes = create_animation(create_template(hold_pose(REST) + sign)).to_keyframes()
 
     assert [keyframe["tMs"] for keyframe in keyframes] == list(range(0, 100 * len(sign), 100))
-    assert keyframes[0]["wrists"][1][0] < -0.8 < 0.6 < keyframes[-1]["wrists"][1][0]
+    first_wrist, last_wrist = (keyframes[index]["hands"][1][0] for index in (0, -1))
+    assert first_wrist[0] < -0.8 < 0.6 < last_wrist[0]
 
 
 def test_unused_hand_is_drawn_at_rest():
     keyframe = create_animation(create_template(create_sweep_sign())).to_keyframes()[0]
 
     assert np.shape(keyframe["hands"]) == (2, 21, 2)
-    assert keyframe["wrists"][0][1] > 1
+    assert keyframe["hands"][0][0][1] > 1

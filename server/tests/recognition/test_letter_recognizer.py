@@ -1,7 +1,6 @@
 import pytest
 
 from anamel.recognition.letter_recognizer import LetterRecognizer
-from anamel.recognition.segments import join_segments
 from tests.recognition.factories import (
     HORNED_HAND,
     POINTING_HAND,
@@ -19,11 +18,12 @@ LAAM_ALIF = hold_pose(CENTER, HORNED_HAND, 6)
 
 @pytest.fixture
 def spell_poses(model):
-    def spell(poses, has_body=False):
+    def spell_text(poses, has_body=False):
         frames = create_frames(poses, has_body=has_body)
-        return join_segments(recognize_frames(LetterRecognizer(model), frames))
+        segments = recognize_frames(LetterRecognizer(model), frames)
+        return "".join(" " * segment.starts_word + segment.text for segment in segments).strip()
 
-    return spell
+    return spell_text
 
 
 def test_empty_scene_yields_nothing(spell_poses):

@@ -48,11 +48,15 @@ def convert_letter_clips(clips: Sequence[tuple[str, LandmarkSequence]]) -> Lette
     for sign_id, sequence in clips:
         heights = np.nan_to_num(get_palm_center(sequence.hands)[..., 1], nan=2)
         side = heights.mean(axis=0).argmin()
-        frames = np.flatnonzero(sequence.hand_scores[:, side] >= CLEAR_HAND_SCORE)
+        frame_indices = np.flatnonzero(sequence.hand_scores[:, side] >= CLEAR_HAND_SCORE)
         label = sign_ids.index(sign_id)
         if sign_id in MOVING_LETTERS:
-            frames, label = frames[-2:], sign_ids.index(MOVING_LETTERS[sign_id].still_sign_id)
-        rows += [(sequence.hands[at, side], sequence.world_hands[at, side], label) for at in frames]
+            frame_indices = frame_indices[-2:]
+            label = sign_ids.index(MOVING_LETTERS[sign_id].still_sign_id)
+        rows += [
+            (sequence.hands[index, side], sequence.world_hands[index, side], label)
+            for index in frame_indices
+        ]
     return LetterSamples(*(np.array(column) for column in zip(*rows, strict=True)))
 
 

@@ -7,10 +7,7 @@ import numpy as np
 from anamel.recognition.landmarks import HAND_POINT_COUNT
 from anamel.recognition.matching.encoder import EMBEDDING_SIZE, Embeddings, Encoder
 from anamel.recognition.matching.features import compute_geometric_features
-from anamel.recognition.matching.index import (
-    ExampleIndex,
-    build_index,
-)
+from anamel.recognition.matching.index import ExampleIndex, build_index
 from anamel.recognition.matching.matcher import SignMatcher
 from anamel.recognition.matching.trajectory import STEP_COUNT, Trajectory
 from anamel.recognition.training.encoder_training import TrainingClip, train_encoder
