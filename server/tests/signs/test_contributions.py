@@ -19,7 +19,7 @@ def media_id(user):
 
 
 @pytest.fixture
-def submit(client, media_id):
+def submit_contribution(client, media_id):
     def post_contribution(**overrides):
         body = {"signId": "everyday-yes", "mediaId": str(media_id), "consent": True}
         return client.post("/contributions", json=body | overrides)
@@ -31,22 +31,24 @@ def list_contributions(client):
     return client.get("/contributions").json["items"]
 
 
-def test_submitted_clip_is_processing_until_the_worker_runs(submit):
-    contribution = submit().json
+def test_submitted_clip_is_processing_until_the_worker_runs(submit_contribution):
+    contribution = submit_contribution().json
 
     assert (contribution["status"], contribution["sign"]["textAr"]) == ("processing", "نعم")
 
 
-def test_clip_with_a_sign_awaits_review(client, submit, run_tasks, fake_extraction):
-    contribution_id = submit().json["id"]
+def test_clip_with_a_sign_awaits_review(client, submit_contribution, run_tasks, fake_extraction):
+    contribution_id = submit_contribution().json["id"]
 
     run_tasks()
 
     assert client.get(f"/contributions/{contribution_id}").json["status"] == "uploaded"
 
 
-def test_clip_without_hands_is_refused_and_its_video_deleted(client, submit, run_tasks, media_id):
-    submit()
+def test_clip_without_hands_is_refused_and_its_video_deleted(
+    client, submit_contribution, run_tasks, media_id
+):
+    submit_contribution()
 
     run_tasks()
 
@@ -55,71 +57,73 @@ def test_clip_without_hands_is_refused_and_its_video_deleted(client, submit, run
     assert not get_media_directory(media_id).exists()
 
 
-def test_crash_in_extraction_is_reported_as_a_refusal(client, submit, run_tasks, monkeypatch):
+def test_crash_in_extraction_is_reported_as_a_refusal(
+    client, submit_contribution, run_tasks, monkeypatch
+):
     monkeypatch.setattr("anamel.recognition.learning.extract_template", lambda _path: 1 / 0)
-    submit()
+    submit_contribution()
 
     run_tasks()
 
     assert list_contributions(client)[0]["refusal"] == "recognition_failed"
 
 
-def test_missing_consent_is_refused(client, submit):
-    assert submit(consent=False).json["code"] == "consent_required"
+def test_missing_consent_is_refused(client, submit_contribution):
+    assert submit_contribution(consent=False).json["code"] == "consent_required"
     assert list_contributions(client) == []
 
 
-def test_upload_survives_a_refusal_for_missing_consent(submit):
-    submit(consent=False)
+def test_upload_survives_a_refusal_for_missing_consent(submit_contribution):
+    submit_contribution(consent=False)
 
-    assert submit().status_code == 201
+    assert submit_contribution().status_code == 201
 
 
-def test_dictionary_consent_is_off_by_default(submit):
-    assert submit().json["dictionaryConsent"] is False
+def test_dictionary_consent_is_off_by_default(submit_contribution):
+    assert submit_contribution().json["dictionaryConsent"] is False
 
 
 @pytest.mark.parametrize(
     ("sign_id", "code"), [("karsl-32", "sign_not_contributable"), ("missing", "not_found")]
 )
-def test_letter_or_unknown_sign_is_refused(submit, sign_id, code):
-    assert submit(signId=sign_id).json["code"] == code
+def test_letter_or_unknown_sign_is_refused(submit_contribution, sign_id, code):
+    assert submit_contribution(signId=sign_id).json["code"] == code
 
 
-def test_upload_of_another_user_is_refused(submit):
+def test_upload_of_another_user_is_refused(submit_contribution):
     media = create_media(UserFactory(), MediaKind.CONTRIBUTION)
 
-    assert submit(mediaId=str(media.id)).json["code"] == "media_unavailable"
+    assert submit_contribution(mediaId=str(media.id)).json["code"] == "media_unavailable"
 
 
-def test_repeated_submission_creates_one_contribution(submit):
-    assert submit().json["id"] == submit().json["id"]
+def test_repeated_submission_creates_one_contribution(submit_contribution):
+    assert submit_contribution().json["id"] == submit_contribution().json["id"]
 
 
-def test_submission_joins_the_running_campaign(submit):
+def test_submission_joins_the_running_campaign(submit_contribution):
     campaign = CampaignFactory()
 
-    assert submit().json["campaignId"] == str(campaign.id)
+    assert submit_contribution().json["campaignId"] == str(campaign.id)
 
 
-def test_submission_does_not_join_a_future_campaign(submit):
+def test_submission_does_not_join_a_future_campaign(submit_contribution):
     CampaignFactory(start_at=get_current_time() + timedelta(days=1))
 
-    assert submit().json["campaignId"] is None
+    assert submit_contribution().json["campaignId"] is None
 
 
-def test_pending_contributions_are_limited(submit, user, monkeypatch):
+def test_pending_contributions_are_limited(submit_contribution, user, monkeypatch):
     monkeypatch.setattr(operations, "MAX_PENDING_COUNT", 1)
     ContributionFactory(user_id=user.id)
 
-    assert submit().json["code"] == "too_many_pending_contributions"
+    assert submit_contribution().json["code"] == "too_many_pending_contributions"
 
 
 def test_repeated_task_does_not_process_the_clip_again(
-    submit, run_tasks, fake_extraction, connect_socket, user
+    submit_contribution, run_tasks, fake_extraction, connect_socket, user
 ):
     socket = connect_socket(user)
-    contribution_id = submit().json["id"]
+    contribution_id = submit_contribution().json["id"]
     run_tasks()
 
     process_contribution(contribution_id)
@@ -128,9 +132,9 @@ def test_repeated_task_does_not_process_the_clip_again(
 
 
 def test_lost_task_is_recovered(
-    client, submit, task_queue, run_tasks, fake_extraction, time_machine
+    client, submit_contribution, task_queue, run_tasks, fake_extraction, time_machine
 ):
-    submit()
+    submit_contribution()
     task_queue.entries.clear()
     time_machine.move_to(get_current_time() + timedelta(minutes=3))
 
@@ -152,15 +156,15 @@ def test_contribution_of_another_user_is_inaccessible(client):
     assert contribution.dictionary_consent is False
 
 
-def test_withdrawal_deletes_the_row_and_the_video(client, submit, media_id):
-    client.delete(f"/contributions/{submit().json['id']}")
+def test_withdrawal_deletes_the_row_and_the_video(client, submit_contribution, media_id):
+    client.delete(f"/contributions/{submit_contribution().json['id']}")
 
     assert list_contributions(client) == []
     assert not get_media_directory(media_id).exists()
 
 
-def test_erasure_deletes_rows_and_videos(client, user, submit, media_id):
-    submit()
+def test_erasure_deletes_rows_and_videos(client, user, submit_contribution, media_id):
+    submit_contribution()
 
     erasure.delete_user_data(user.id)
     commit()

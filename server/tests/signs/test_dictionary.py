@@ -2,6 +2,7 @@ import pytest
 
 from anamel.core.errors import ConflictError
 from anamel.core.transactions import commit
+from anamel.features.contributions import examples
 from anamel.features.signs.vocabulary import save_sign
 from tests.signs.factories import AcceptedContributionFactory, ContributionFactory
 
@@ -69,6 +70,19 @@ def test_prompts_continue_with_signs_that_have_one_example(client):
 
     assert counts == sorted(counts)
     assert set(counts) == {0, 1}
+
+
+def test_accepted_clip_moves_its_sign_behind_those_with_none(client):
+    AcceptedContributionFactory(sign_id="everyday-yes")
+
+    assert list_texts(client, scope="needed")[0] == "no"
+
+
+def test_prompt_shows_more_examples_than_its_rank_counts(client, monkeypatch):
+    monkeypatch.setattr(examples, "MAX_RANKED_CLIP_COUNT", 1)
+    AcceptedContributionFactory.create_batch(2, sign_id="everyday-yes")
+
+    assert list_signs(client, scope="needed", search="نعم")[0]["exampleCount"] == 2
 
 
 def test_prompts_skip_what_the_user_already_gave(client, user):

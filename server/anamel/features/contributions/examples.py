@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from functools import cache
 
 import numpy as np
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, func, literal, select, true
 
 from anamel.core.database import db
 from anamel.features.accounts.models import User
@@ -13,6 +13,9 @@ from anamel.features.contributions.models import Contribution, ContributionStatu
 from anamel.features.signs.vocabulary import Sign, load_signs
 from anamel.recognition.model_file import MODEL_PATH
 from anamel.recognition.vocabulary import Category
+
+# Prompts are ordered by at most this many accepted clips per sign, which bounds the query.
+MAX_RANKED_CLIP_COUNT = 20
 
 
 @cache
@@ -22,23 +25,25 @@ def _count_base_examples() -> Counter[str]:
         return Counter(archive["index/sign_ids"].tolist())
 
 
-def count_examples(sign_ids: Iterable[str] | None = None) -> Counter[str]:
-    """Count the base model's examples, and the accepted clips of `sign_ids` or of all signs."""
-    statement = (
-        select(Contribution.sign_id, func.count())
-        .where(Contribution.status == ContributionStatus.ACCEPTED)
-        .group_by(Contribution.sign_id)
+def count_examples(sign_ids: Iterable[str], max_clip_count: int | None = None) -> Counter[str]:
+    """Count all base examples, plus up to `max_clip_count` accepted clips of each of `sign_ids`."""
+    requested = select(func.unnest(literal(list(sign_ids), ARRAY(Text))).label("id")).subquery()
+    clips = (
+        select(Contribution.sign_id)
+        .filter_by(sign_id=requested.c.id, status=ContributionStatus.ACCEPTED)
+        .limit(max_clip_count)
+        .lateral()
     )
-    if sign_ids is not None:
-        statement = statement.where(Contribution.sign_id.in_(list(sign_ids)))
-    accepted_counts = Counter({row[0]: row[1] for row in db.session.execute(statement)})
-    return _count_base_examples() + accepted_counts
+    statement = select(clips.c.sign_id, func.count()).join_from(requested, clips, true())
+    rows = db.session.execute(statement.group_by(clips.c.sign_id))
+    return _count_base_examples() + Counter({row[0]: row[1] for row in rows})
 
 
 def list_known_signs() -> list[Sign]:
     """Return the letters, and the signs that have an example."""
     signs = load_signs().values()
-    counts = count_examples(sign.id for sign in signs if sign.id not in _count_base_examples())
+    new_ids = [sign.id for sign in signs if sign.id not in _count_base_examples()]
+    counts = count_examples(new_ids, max_clip_count=1)
     return [sign for sign in signs if is_sign_known(sign, counts)]
 
 
@@ -57,6 +62,6 @@ def list_prompts(user: User) -> list[Sign]:
         for sign in load_signs().values()
         if sign.accepts_contributions and sign.id not in contributed_ids
     ]
-    counts = count_examples()
+    counts = count_examples((sign.id for sign in signs), MAX_RANKED_CLIP_COUNT)
     # The sort is stable: among equals, everyday phrases stay first and words precede numbers.
     return sorted(signs, key=lambda sign: (counts[sign.id], sign.category == Category.NUMBERS))
