@@ -3,18 +3,22 @@
 from datetime import timedelta
 from pathlib import Path
 
-from flask import Flask, Response
+from flask import Flask, Request, Response
+from flask.sessions import SessionInterface
 from flask_smorest import Api
 from gevent.monkey import is_module_patched
 from redis import BlockingConnectionPool, Redis
+from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from anamel.core.access import deny_undeclared_route
 from anamel.core.config import Config
-from anamel.core.database import build_engine_url, db
+from anamel.core.connection_pools import init_database
+from anamel.core.database import db, route_reads_to_read_only_pool
 from anamel.core.discovery import import_feature_modules
 from anamel.core.errors import ErrorSchema, register_error_handlers
 from anamel.core.extensions import jwt, limiter, migrate, socketio
+from anamel.core.rate_limits import register_request_limit
 from anamel.core.redis_options import REDIS_OPTIONS
 from anamel.core.request_log import register_request_log
 from anamel.core.socket_queue import SocketQueue
@@ -31,28 +35,18 @@ class AnamelApi(Api):
     ERROR_SCHEMA = ErrorSchema
 
 
+class CookielessSessionInterface(SessionInterface):
+    """The API authenticates with tokens, so it reads and writes no session cookie."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
 def init_services(app: Flask, config: Config, integrations: Integrations) -> None:
     """Connect `app` to everything that operations use. Each process's factory calls it."""
-    database_url = build_engine_url(config.database_url)
     app.config.update(
         SECRET_KEY=config.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
-        SQLALCHEMY_DATABASE_URI=database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "pool_pre_ping": True,
-            "pool_size": 10,
-            "pool_timeout": 5,
-            # Statement parameters hold codes and medical data, which must not reach the logs.
-            "hide_parameters": True,
-            "connect_args": {
-                "options": "-c timezone=UTC -c jit=off",
-                "connect_timeout": 5,
-                # Without these, a query on a host that vanished blocks for about 15 minutes.
-                "keepalives_idle": 5,
-                "keepalives_interval": 2,
-                "tcp_user_timeout": 10_000,
-            },
-        },
         JWT_ACCESS_TOKEN_EXPIRES=SESSION_TOKEN_LIFETIME,
         RATELIMIT_STORAGE_URI=config.redis_url,
         RATELIMIT_STORAGE_OPTIONS=dict(REDIS_OPTIONS),
@@ -71,16 +65,18 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
         import_feature_modules(module_name)
 
     register_request_log(app)
-    db.init_app(app)
+    register_request_limit(app, config.request_rate_limit)
+    init_database(app, config.database_url)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
     init_mail(app, config)
+    # Redis channels span its databases, so deployments that share a Redis need distinct names.
+    channel = f"socketio:{make_url(config.database_url).database}"
     socketio.init_app(
         app,
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        # Redis channels span its databases, so deployments that share a Redis need distinct names.
-        client_manager=SocketQueue(app.extensions["redis"], f"socketio:{database_url.database}"),
+        client_manager=SocketQueue(app.extensions["redis"], channel),
         transports=["websocket"],
         # A connection authenticates with a token, never with a cookie, so its origin is irrelevant.
         cors_allowed_origins="*",
@@ -93,6 +89,7 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
 
 def create_app(config: Config, integrations: Integrations) -> Flask:
     app = Flask("anamel", static_folder=None)
+    app.session_interface = CookielessSessionInterface()
     init_services(app, config, integrations)
 
     api = AnamelApi(
@@ -104,6 +101,7 @@ def create_app(config: Config, integrations: Integrations) -> Flask:
 
     register_error_handlers(app)
     app.before_request(deny_undeclared_route)
+    app.before_request(route_reads_to_read_only_pool)
     app.after_request(_add_security_headers)
     return app
 

@@ -2,8 +2,17 @@
 
 import gc
 
+from gunicorn.glogging import Logger
+
 from anamel.core.logs import LOGGING_CONFIG
 
+
+class ErrorLogger(Logger):
+    def access(self, *_arguments: object) -> None:
+        """Skip building gunicorn's access line: `core.request_log` writes one without the URL."""
+
+
+logger_class = ErrorLogger
 logconfig_dict = LOGGING_CONFIG
 # Each signed-in phone holds a WebSocket, and the default of 1,000 would block further requests.
 worker_connections = 4000

@@ -8,7 +8,7 @@ from celery import Task
 from flask_migrate import upgrade
 from hypothesis import settings
 from socketio import Manager
-from sqlalchemy import event, text
+from sqlalchemy import Engine, event, text
 
 from anamel.app import create_app
 from anamel.core.config import Config
@@ -44,6 +44,8 @@ def config(tmp_path_factory):
         mail_port=find_free_port(),
         mail_use_tls=False,
         mail_sender="Anamel <codes@example.com>",
+        # It is counted in memory, so the count carries over from one test to the next.
+        request_rate_limit="100000/minute",
     )
 
 
@@ -181,11 +183,11 @@ def count_queries(app):
         def record_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
-        event.listen(db.engine, "before_cursor_execute", record_statement)
+        event.listen(Engine, "before_cursor_execute", record_statement)
         try:
             function()
         finally:
-            event.remove(db.engine, "before_cursor_execute", record_statement)
+            event.remove(Engine, "before_cursor_execute", record_statement)
         return len(statements)
 
     return count_function_queries

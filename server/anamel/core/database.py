@@ -5,11 +5,15 @@ import uuid
 from datetime import datetime
 from typing import Any, ClassVar
 
+from flask import request
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from flask_sqlalchemy.session import Session
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from anamel.core.clock import get_current_time
+
+READ_ONLY_BIND_KEY = "read_only"
 
 
 class Base(DeclarativeBase):
@@ -43,8 +47,21 @@ class Entity(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time, sort_order=-1)
 
 
-db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+class RoutingSession(Session):
+    """Runs a GET request in autocommit mode, on connections that PostgreSQL keeps read-only.
+
+    That saves the round trips of BEGIN and ROLLBACK. The results are the same, since each statement
+    of a READ COMMITTED transaction takes its own snapshot too.
+    """
+
+    def get_bind(self, *_arguments: Any, **_keywords: Any) -> Engine:
+        return db.engines[READ_ONLY_BIND_KEY if self.info.get("is_read_only") else None]
 
 
-def build_engine_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+db = SQLAlchemy(
+    metadata=Base.metadata, session_options={"class_": RoutingSession, "expire_on_commit": False}
+)
+
+
+def route_reads_to_read_only_pool() -> None:
+    db.session.info["is_read_only"] = request.method in ("GET", "HEAD")

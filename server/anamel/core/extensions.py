@@ -13,8 +13,6 @@ from flask_socketio import SocketIO
 from jwt import PyJWTError
 from redis import Redis
 
-from anamel.core.config import get_config
-
 
 def get_bearer_token() -> str | None:
     authorization = request.authorization
@@ -38,7 +36,7 @@ def get_rate_limit_key() -> str:
 
 
 jwt = JWTManager()
-limiter = Limiter(get_rate_limit_key, application_limits=[lambda: get_config().request_rate_limit])
+limiter = Limiter(get_rate_limit_key)
 migrate = Migrate()
 socketio = SocketIO()
 

@@ -26,7 +26,7 @@ _TYPES_WITH_SAFE_MESSAGE = {
 # gunicorn and Flask quote the URL of a request that fails outside the error handlers.
 _URL_SECRET = re.compile(r"(?<=/media/files/)\S+|(?<=\w\?)\S+")
 # At INFO these log URLs, event payloads or the addresses of peers.
-_VERBOSE_LOGGERS = ("aioice", "engineio.server", "gunicorn.access", "socketio.server", "stripe")
+_VERBOSE_LOGGERS = ("aioice", "engineio.server", "socketio.server", "stripe")
 
 
 def _get_type_name(error_type: type) -> str:

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
+from flask import request
 from marshmallow import Schema, ValidationError
 
 from anamel.core.errors import InvalidInputError
@@ -22,6 +23,11 @@ client_events: dict[str, ClientEventSchemas] = {}
 server_events: dict[str, type[Schema]] = {}
 
 SIGNED_IN_ROOM = "signed-in"
+
+
+def get_socket_id() -> str:
+    """Return the id of the socket whose event is being handled."""
+    return request.sid  # type: ignore[attr-defined]
 
 
 def get_user_room(user_id: uuid.UUID) -> str:

@@ -16,7 +16,7 @@ def openapi_document(migrated_app):
 @pytest.fixture
 def user(app, create_client, connect_socket, time_machine, override_config):
     """A user with rows in every feature."""
-    override_config(request_rate_limit="100000/minute", sign_in_rate_limit="100000/minute")
+    override_config(sign_in_rate_limit="100000/minute")
     time_machine.move_to(datetime(2027, 1, 11, 8, tzinfo=UTC), tick=False)
     return create_active_user(create_client, connect_socket, time_machine)
 

@@ -10,8 +10,8 @@ from importlib.metadata import packages_distributions
 from anamel.core.config import Config
 from tests.support.processes import SERVER_DIRECTORY
 
-# A command, and the driver that SQLAlchemy loads by name.
-DEPENDENCIES_WITHOUT_IMPORT = {"gunicorn", "psycopg"}
+# SQLAlchemy loads its driver by name.
+DEPENDENCIES_WITHOUT_IMPORT = {"psycopg"}
 
 
 def normalize_name(requirement):

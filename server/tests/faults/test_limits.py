@@ -6,7 +6,7 @@ from http.client import HTTPConnection
 import pytest
 
 from anamel.app import MAX_JSON_BODY_BYTES
-from anamel.features.accounts.events import MAX_EVENT_COUNT
+from anamel.features.accounts.access import MAX_EVENT_COUNT
 from anamel.features.media.limits import MEGABYTE
 from tests.support.processes import REQUEST_TIMEOUT_SECONDS, wait_until
 

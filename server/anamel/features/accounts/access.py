@@ -11,12 +11,18 @@ from marshmallow import Schema
 from anamel.core.access import View, set_access_policy
 from anamel.core.errors import convert_exception
 from anamel.core.extensions import get_bearer_token, socketio
-from anamel.core.realtime import declare_client_event
+from anamel.core.rate_limits import RateLimiter
+from anamel.core.realtime import declare_client_event, get_socket_id
 from anamel.core.transactions import commit, rollback
 from anamel.features.accounts.models import User
 from anamel.features.accounts.sessions import authenticate_token, get_session_user
 
 SocketHandler = Callable[[User, Any], object]
+
+# Per socket. It allows for the ICE candidates that a teacher sends to a full live lesson at once.
+MAX_EVENT_COUNT = 300
+
+_event_limiter = RateLimiter(f"{MAX_EVENT_COUNT}/10 seconds")
 
 
 def require_user(view: View) -> View:
@@ -55,7 +61,7 @@ def handle_user_event(
         @socketio.on(name)
         def call_handler(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
             try:
-                session["rate_limiter"].count_event()
+                _event_limiter.count(get_socket_id())
                 result = handler(get_session_user(session["session_id"]), load_payload(payload))
                 commit()
                 return {"data": result_schema().dump(result) if result_schema else None}

@@ -6,13 +6,16 @@ from functools import partial
 from flask_jwt_extended import create_access_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from anamel.core.database import db
 from anamel.core.errors import UnauthorizedError
 from anamel.core.extensions import decode_request_token, get_redis, socketio
 from anamel.core.transactions import run_after_commit
 from anamel.features.accounts.models import AuthSession, User
+
+# Built once, since every request and socket event runs it.
+_SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def get_session_sockets_key(session_id: uuid.UUID) -> str:
@@ -38,7 +41,7 @@ def _decode_token_ids(token: object) -> tuple[uuid.UUID, uuid.UUID]:
 
 
 def get_session_user(session_id: uuid.UUID) -> User:
-    user = db.session.scalar(select(User).join(AuthSession).where(AuthSession.id == session_id))
+    user = db.session.scalar(_SELECT_SESSION_USER, {"id": session_id})
     if user is None:
         raise UnauthorizedError(f"Session {session_id} is revoked")
     return user
