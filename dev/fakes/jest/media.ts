@@ -16,17 +16,28 @@ export const FAKE_MEDIA: Schemas['Media'] = {
   conversionStatus: 'done',
 };
 
-/** Every recording ends at once, and every upload returns FAKE_MEDIA. */
+/** By default a recording ends at once, and every upload returns FAKE_MEDIA. */
 export function createFakeMedia() {
   const file: LocalFile = { uri: 'file:///cache/file', durationMs: 3000 };
-  const camera = { openCount: 0 };
+  const camera = {
+    openCount: 0,
+    isAvailable: true,
+    startRecording: jest.fn(async () => file),
+  };
 
-  function RecordingCamera({ ref, onReady }: RecordingCameraProps): null {
+  function RecordingCamera({
+    ref,
+    onReady,
+    onError,
+  }: RecordingCameraProps): null {
     useImperativeHandle(ref, () => ({
-      startRecording: async () => file,
+      startRecording: camera.startRecording,
       stopRecording: () => undefined,
     }));
-    useEffect(() => void onReady(), [onReady]);
+    useEffect(
+      () => void (camera.isAvailable ? onReady() : onError()),
+      [onReady, onError],
+    );
     useEffect(trackOpenCamera, []);
     return null;
   }

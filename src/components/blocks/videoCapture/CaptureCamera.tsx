@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useKeepAwake } from 'expo-keep-awake';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Square from 'lucide-react-native/icons/square';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Video from 'lucide-react-native/icons/video';
@@ -51,13 +52,15 @@ export function CaptureCamera({
   return (
     <>
       <Column style={styles.viewport}>
-        <RecordingCamera
-          ref={camera}
-          facing={facing}
-          hasAudio={hasAudio}
-          onReady={() => setCameraStatus('ready')}
-          onError={() => setCameraStatus('failed')}
-        />
+        {cameraStatus !== 'failed' && (
+          <RecordingCamera
+            ref={camera}
+            facing={facing}
+            hasAudio={hasAudio}
+            onReady={() => setCameraStatus('ready')}
+            onError={() => setCameraStatus('failed')}
+          />
+        )}
         <View
           style={[styles.guide, phase === 'recording' && styles.recordingGuide]}
         />
@@ -99,18 +102,34 @@ export function CaptureCamera({
         )}
       </Column>
       {(hasFailed || cameraStatus === 'failed') && phase === 'idle' && (
-        <Notice tone="danger" message={t('recorder.failed')} />
+        <Notice
+          tone="danger"
+          message={t(
+            cameraStatus === 'failed'
+              ? 'recorder.unavailable'
+              : 'recorder.failed',
+          )}
+        />
       )}
       <Row gap="xs">
         {phase === 'idle' ? (
           <>
-            <Button
-              grow
-              icon={Video}
-              label={t('recorder.start')}
-              disabled={cameraStatus !== 'ready'}
-              onPress={startCountdown}
-            />
+            {cameraStatus === 'failed' ? (
+              <Button
+                grow
+                icon={RotateCw}
+                label={t('common.retry')}
+                onPress={() => setCameraStatus('opening')}
+              />
+            ) : (
+              <Button
+                grow
+                icon={Video}
+                label={t('recorder.start')}
+                disabled={cameraStatus === 'opening'}
+                onPress={startCountdown}
+              />
+            )}
             {secondaryAction}
           </>
         ) : (

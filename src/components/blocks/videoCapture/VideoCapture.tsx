@@ -8,6 +8,7 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { getDeviceAdapters } from '@/src/device/adapters';
 import type { LocalFile } from '@/src/device/media/types';
 import { useAction } from '@/src/hooks/useAction';
+import { useIsMounted } from '@/src/hooks/useIsMounted';
 import { useIsScreenActive } from '@/src/hooks/useIsScreenActive';
 import { createStyles, radii } from '@/src/theme';
 
@@ -50,12 +51,22 @@ export function VideoCapture({
   const styles = useStyles();
   const isScreenActive = useIsScreenActive();
   const permissions = usePermissions(hasAudio);
+  const isMounted = useIsMounted();
   const picking = useAction(async () => {
     const file = await getDeviceAdapters().media.pickVideo();
     if (file) {
       onCaptured(file);
     }
   });
+
+  // Closing the camera ends its recording, whose file arrives after the user has left.
+  function handleRecording(file: LocalFile): void {
+    if (isMounted.current) {
+      onCaptured(file);
+    } else {
+      getDeviceAdapters().media.deleteFile(file);
+    }
+  }
 
   const pickButton = canPick && (
     <Button
@@ -74,7 +85,7 @@ export function VideoCapture({
         <CaptureCamera
           maxSeconds={maxSeconds}
           hasAudio={permissions.microphone}
-          onCaptured={onCaptured}
+          onCaptured={handleRecording}
           secondaryAction={pickButton}
         />
       ) : (
@@ -102,14 +113,18 @@ function usePermissions(hasAudio: boolean): Permissions | undefined {
     void requestPermissions(hasAudio).then(setPermissions);
   }, [hasAudio]);
 
-  // Android's own prompt backgrounds the app, so asking again here would never end.
+  // Android's own prompt backgrounds the app, so asking for the camera again would never end.
   useEffect(() => {
     if (isScreenActive && isDenied) {
       void getDeviceAdapters()
         .media.hasCameraPermission()
-        .then((camera) => setPermissions({ camera, microphone: false }));
+        .then(async (isGranted) => {
+          if (isGranted) {
+            setPermissions(await requestPermissions(hasAudio));
+          }
+        });
     }
-  }, [isScreenActive, isDenied]);
+  }, [isScreenActive, isDenied, hasAudio]);
 
   return permissions;
 }

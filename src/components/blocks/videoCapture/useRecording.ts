@@ -18,6 +18,11 @@ export interface Recording {
   stop: () => void;
 }
 
+function vibrate(): void {
+  // A phone without a vibration motor rejects; the frame's colour shows the change too.
+  impactAsync(ImpactFeedbackStyle.Heavy).catch(() => {});
+}
+
 /** Counts down, then records until `maxSeconds`: a signer has no free hand for a button. */
 export function useRecording(
   camera: RefObject<RecordingCameraHandle | null>,
@@ -31,11 +36,11 @@ export function useRecording(
   const isRecording = isActive && elapsedSeconds >= 0;
 
   const recordClip = useEffectEvent(async () => {
-    void impactAsync(ImpactFeedbackStyle.Heavy);
+    vibrate();
     const file = await camera.current
       ?.startRecording(maxSeconds)
       .catch(() => undefined);
-    void impactAsync(ImpactFeedbackStyle.Heavy);
+    vibrate();
     setElapsedSeconds(undefined);
     setHasFailed(!file);
     if (file) {

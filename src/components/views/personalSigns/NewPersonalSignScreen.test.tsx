@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -18,11 +19,6 @@ const KEYFRAMES = [0, 100].map((tMs) => ({
 
 let api;
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function recordTake(number, outcome = {}) {
   api.addRoute('post', '/personal-sign-takes', () => ({
     id: `take-${number}`,
@@ -31,16 +27,16 @@ async function recordTake(number, outcome = {}) {
     keyframes: KEYFRAMES,
     ...outcome,
   }));
-  await pressButton(`Record take ${number}`);
-  await pressButton('Pick a clip');
-  await pressButton('Use it');
+  await pressControl(`Record take ${number}`);
+  await pressControl('Pick a clip');
+  await pressControl('Use it');
 }
 
 beforeEach(async () => {
   ({ api } = await setUpApp());
   await renderScreens({ List: () => null, New: NewPersonalSignScreen });
   act(() => navigationRef.navigate('New'));
-  fireEvent.changeText(screen.getByLabelText('What does it mean?'), ' Sara ');
+  typeText('What does it mean?', ' Sara ');
   await recordTake(1);
 });
 
@@ -48,7 +44,7 @@ test('two takes and a text are saved without a question', async () => {
   api.addRoute('post', '/personal-signs', () => ({ id: '1' }));
   await recordTake(2);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(api.findRequests('post', '/personal-signs')[0].body).toEqual({
     text: 'Sara',
@@ -61,7 +57,7 @@ test('a refused take loses neither the text nor the earlier take', async () => {
   await recordTake(2, { status: 'refused', refusal: 'no_hands' });
   await screen.findByText(/no hands/);
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByDisplayValue(' Sara ')).toBeOnTheScreen();
   expect(
@@ -70,7 +66,7 @@ test('a refused take loses neither the text nor the earlier take', async () => {
 });
 
 test('leaving with an unsaved take asks first', async () => {
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(navigationRef.getCurrentRoute().name).toBe('New');
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { waitUntilProcessed } from '@/src/api/clipProcessing';
@@ -6,16 +6,13 @@ import type { ClipRefusal } from '@/src/api/contributions';
 import { ApiError } from '@/src/api/errors';
 import { type Take, fetchTake, submitTake } from '@/src/api/personalSigns';
 import { SignClipRecorder } from '@/src/components/blocks/SignClipRecorder';
+import { useIsMounted } from '@/src/hooks/useIsMounted';
 
 export function TakeRecorder({ onReady }: { onReady: (take: Take) => void }) {
   const { t } = useTranslation();
   // The worker deletes a processed upload, so a retry polls the first attempt's take.
   const takesByMediaId = useRef(new Map<string, Take>());
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
+  const isMounted = useIsMounted();
 
   async function processClip(mediaId: string): Promise<ClipRefusal | null> {
     const submitted =
