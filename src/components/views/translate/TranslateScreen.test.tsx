@@ -5,6 +5,7 @@ import {
   addFakeStreamServer,
   createSegment,
 } from '@/dev/fakes/jest/translation';
+import { pressControl } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -26,7 +27,6 @@ beforeEach(async () => {
 });
 
 const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => act(async () => fireEvent.press(getButton(name)));
 const listSpokenTexts = () =>
   adapters.speech.utterances.map(({ text }) => text);
 
@@ -36,7 +36,7 @@ function renderTranslate() {
 
 async function signSegments(...segments) {
   await renderTranslate();
-  await pressButton('Start');
+  await pressControl('Start');
   for (const segment of segments) {
     await server.sendSegment(segment);
   }
@@ -52,9 +52,9 @@ test('only a segment under 0.5 is marked as uncertain', async () => {
 test('a tapped segment can be deleted', async () => {
   await signSegments(createSegment('صداع'), GUESS);
 
-  await pressButton('دواء, not sure');
-  await pressButton('Delete word');
-  await pressButton('Speak');
+  await pressControl('دواء, not sure');
+  await pressControl('Delete word');
+  await pressControl('Speak');
 
   expect(listSpokenTexts()).toEqual(['صداع']);
 });
@@ -67,6 +67,28 @@ test('automatic speech skips a guess', async () => {
   await server.sendSegment(createSegment('صداع'));
 
   expect(listSpokenTexts()).toEqual(['صداع']);
+});
+
+test('automatic speech reads a guess once the user has chosen its word', async () => {
+  await signSegments();
+  fireEvent.press(screen.getByRole('switch'));
+  await server.sendSegment(GUESS);
+
+  await pressControl('مرهم');
+
+  expect(listSpokenTexts()).toEqual(['مرهم']);
+});
+
+test('text that follows the deletion of every word is saved as a new item', async () => {
+  await signSegments(createSegment('صداع'));
+  await pressControl('Save');
+  await pressControl('صداع');
+  await pressControl('Delete word');
+  await server.sendSegment(createSegment('دواء'));
+
+  await pressControl('Save');
+
+  expect(new Set(api.savedItems.map(({ refId }) => refId)).size).toBe(2);
 });
 
 test('switching to letters tells the open stream', async () => {
@@ -86,7 +108,7 @@ test('a failed save is shown and keeps the text', async () => {
   );
   await signSegments(createSegment('صداع'));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/service is down/)).toBeVisible();
   expect(getButton('صداع')).toBeVisible();
@@ -120,10 +142,14 @@ describe('with the permission denied', () => {
   });
 
   test('Start is disabled and the settings are offered', async () => {
-    await pressButton('Open settings');
+    await pressControl('Open settings');
 
     expect(adapters.camera.openSettings).toHaveBeenCalled();
     expect(getButton('Start')).toBeDisabled();
+  });
+
+  test('the transcript points to Boards instead of Start', () => {
+    expect(screen.getByText('Use Boards for now')).toBeOnTheScreen();
   });
 
   test('returning to the screen does not prompt again', async () => {

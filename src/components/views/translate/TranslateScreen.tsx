@@ -47,8 +47,18 @@ export function TranslateScreen() {
   const { width, fontScale } = useWindowDimensions();
   const [mode, setMode] = useState<TranslationMode>('words');
   const { isAutoSpeaking } = useTranslateSettingsStore();
-  const transcript = useTranscript();
   const speech = useSpeech();
+
+  function announceWord(text: string, isCertain: boolean): void {
+    if (isAutoSpeaking && mode === 'words' && isCertain) {
+      speech.speak(text, { shouldQueue: true });
+    } else if (speech.status === 'finished') {
+      // "Spoken" would otherwise seem to cover the new word too.
+      speech.stop();
+    }
+  }
+
+  const transcript = useTranscript(({ text }) => announceWord(text, true));
   const capture = useSignCapture({
     mode,
     hasIdlePreview: true,
@@ -56,12 +66,7 @@ export function TranslateScreen() {
       transcript.addSegment(segment);
       // A phone without a vibration motor rejects; the word is on the screen anyway.
       selectionAsync().catch(() => {});
-      if (isAutoSpeaking && mode === 'words' && !isUncertain(segment)) {
-        speech.speak(segment.text, { shouldQueue: true });
-      } else if (speech.status === 'finished') {
-        // "Spoken" would otherwise seem to cover the new word too.
-        speech.stop();
-      }
+      announceWord(segment.text, !isUncertain(segment));
     },
   });
   const saving = useAction(async () => {
@@ -72,6 +77,9 @@ export function TranslateScreen() {
   const isSpeaking = speech.status === 'speaking';
   const isModeInHeader = width / fontScale >= MIN_HEADER_WIDTHS[getLanguage()];
   const isTextLarge = width / fontScale < MIN_ACTION_ROW_WIDTH;
+  const idlePlaceholderKey = capture.canStart
+    ? 'translate.emptyIdle'
+    : 'translate.emptyBlocked';
   const modeControl = (
     <SegmentedControl
       label={t('translate.mode')}
@@ -145,9 +153,7 @@ export function TranslateScreen() {
       <TranscriptCard
         transcript={transcript}
         placeholder={t(
-          capture.isRunning
-            ? 'translate.emptyStreaming'
-            : 'translate.emptyIdle',
+          capture.isRunning ? 'translate.emptyStreaming' : idlePlaceholderKey,
         )}
       >
         {mode === 'words' ? (

@@ -27,17 +27,26 @@ export function listChoices(
     );
 }
 
-export function useTranscript() {
+export function useTranscript(
+  onConfirm: (choice: TranslationAlternative) => void,
+) {
   // Saving the same transcript again updates its saved item instead of adding one.
   const [transcriptId, setTranscriptId] = useState(() => randomUUID());
   const [segments, setSegments] = useState<TranscriptSegment[]>([]);
   const [savedText, setSavedText] = useState<string>();
   const markedText = joinSegments(segments, { shouldMarkUncertain: true });
 
+  function clear(): void {
+    setSegments([]);
+    setSavedText(undefined);
+    setTranscriptId(randomUUID());
+  }
+
   return {
     segments,
     text: joinSegments(segments),
     isSaved: savedText === markedText,
+    clear,
 
     addSegment(segment: TranslationSegment): void {
       const id = randomUUID();
@@ -59,16 +68,16 @@ export function useTranscript() {
           item.id === segment.id ? { ...item, ...confirmed } : item,
         ),
       );
+      onConfirm(choice);
     },
 
+    /** Deleting the last segment starts a new transcript, so that the next save keeps the saved one. */
     deleteSegment(segment: TranscriptSegment): void {
-      setSegments((current) => removeSegment(current, segment));
-    },
-
-    clear(): void {
-      setSegments([]);
-      setSavedText(undefined);
-      setTranscriptId(randomUUID());
+      if (segments.length === 1) {
+        clear();
+      } else {
+        setSegments((current) => removeSegment(current, segment));
+      }
     },
 
     async save(): Promise<void> {
