@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import magnifyingGlass from '@iconify-icons/fluent-emoji-flat/magnifying-glass-tilted-left';
 import Search from 'lucide-react-native/icons/search';
 
+import type { ButtonProps } from '@/src/components/atoms/Button';
 import { TextField } from '@/src/components/atoms/TextField';
 
 import { EmptyState } from './EmptyState';
@@ -29,13 +30,14 @@ export function SignSearchField(props: SignSearchFieldProps) {
   );
 }
 
-export function NoSignFound() {
+export function NoSignFound({ action }: { action?: ButtonProps }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       emoji={magnifyingGlass}
       title={t('signSearch.emptyTitle')}
       message={t('signSearch.emptyMessage')}
+      action={action}
     />
   );
 }

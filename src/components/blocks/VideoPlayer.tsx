@@ -9,7 +9,7 @@ import {
   VideoView,
   useVideoPlayer,
 } from 'expo-video';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import MirrorIcon from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -140,7 +140,7 @@ function SourcePlayer({
     {
       name: 'isMirrored',
       label: t('videoPlayer.mirror'),
-      icon: FlipHorizontal2,
+      icon: MirrorIcon,
     },
   ] as const;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import MirrorIcon from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Turtle from 'lucide-react-native/icons/turtle';
@@ -69,7 +69,7 @@ export function FigurePlayer({ keyframes, label }: FigurePlayerProps) {
         />
         <Chip
           role="checkbox"
-          icon={FlipHorizontal2}
+          icon={MirrorIcon}
           label={t('videoPlayer.mirror')}
           isSelected={isMirrored}
           onPress={() => setIsMirrored(!isMirrored)}

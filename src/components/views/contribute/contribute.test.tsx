@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
 import { FAKE_MEDIA } from '@/dev/fakes/jest/media';
+import { pressControl } from '@/dev/testing/interactions';
 import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
 import { CampaignBanner } from '@/src/components/blocks/CampaignBanner';
 
@@ -35,11 +36,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => jest.useRealTimers());
-
-async function press(name, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
 
 describe('campaign banner', () => {
   // Years from the phone's clock, so that only the server's clock gives the right phase.
@@ -95,7 +91,7 @@ test('Skip shows the next prompt', async () => {
   }));
   await renderScreens({ ContributeScreen });
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(screen.getByText('no')).toBeOnTheScreen();
 });
@@ -108,12 +104,12 @@ describe('recording', () => {
     }));
     api.addRoute('post', '/contributions', () => CONTRIBUTION);
     await renderScreens({ ContributionRecorderScreen }, { signId: SIGN.id });
-    await press('Pick a clip');
+    await pressControl('Pick a clip');
   });
 
   async function submitWithConsent() {
-    await press(/may learn from my clip/, 'checkbox');
-    await press('Submit');
+    await pressControl(/may learn from my clip/, 'checkbox');
+    await pressControl('Submit');
   }
 
   test('a clip cannot be submitted without consent', () => {
@@ -140,7 +136,7 @@ describe('recording', () => {
     await screen.findByText(/service is down/);
     api.addRoute('post', '/contributions', () => CONTRIBUTION);
 
-    await press('Submit');
+    await pressControl('Submit');
 
     expect(await screen.findByText('We got your sign')).toBeOnTheScreen();
   });
@@ -154,7 +150,7 @@ describe('my contributions', () => {
       items = [];
     });
     await renderScreens({ ContributionsScreen });
-    await press(/yes/);
+    await pressControl(/yes/);
   }
 
   test('a rejected clip shows the reason', async () => {
@@ -169,8 +165,8 @@ describe('my contributions', () => {
   test('a deleted clip leaves the list', async () => {
     await openContribution({ status: 'accepted' });
 
-    await press('Delete');
-    await press('Yes, delete');
+    await pressControl('Delete');
+    await pressControl('Yes, delete');
 
     expect(await screen.findByText('No contributions yet')).toBeOnTheScreen();
   });

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useNavigation } from '@react-navigation/native';
 
 import type { SignFilter } from '@/src/api/signs';
@@ -7,6 +9,7 @@ import { NoSignFound } from '@/src/components/blocks/SignSearch';
 import { useSigns } from '@/src/hooks/useSigns';
 
 export function SignList(filter: SignFilter) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <PagedList
@@ -19,7 +22,15 @@ export function SignList(filter: SignFilter) {
           }
         />
       )}
-      empty={<NoSignFound />}
+      empty={
+        <NoSignFound
+          action={{
+            label: t('signSearch.teach'),
+            onPress: () =>
+              navigation.navigate('Contribute', undefined, { pop: true }),
+          }}
+        />
+      }
     />
   );
 }
