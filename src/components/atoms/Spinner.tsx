@@ -1,4 +1,4 @@
-import { Spinner as GluestackSpinner } from '@gluestack-ui/themed';
+import { ActivityIndicator } from 'react-native';
 
 import { type ColorRole, useTheme } from '@/src/theme';
 
@@ -7,15 +7,11 @@ interface SpinnerProps {
   size?: 'small' | 'large';
 }
 
-/** Decorative: the text beside it, or `aria-busy` on its parent, names the wait. */
+/**
+ * Decorative: the text beside it, or `aria-busy` on its parent, names the wait.
+ * gluestack's Spinner is always focusable and labelled in English.
+ */
 export function Spinner({ color = 'brand', size = 'small' }: SpinnerProps) {
   const { colors } = useTheme();
-  return (
-    <GluestackSpinner
-      aria-hidden
-      focusable={false}
-      color={colors[color]}
-      size={size}
-    />
-  );
+  return <ActivityIndicator aria-hidden color={colors[color]} size={size} />;
 }
