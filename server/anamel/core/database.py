@@ -65,3 +65,8 @@ db = SQLAlchemy(
 
 def route_reads_to_read_only_pool() -> None:
     db.session.info["is_read_only"] = request.method in ("GET", "HEAD")
+
+
+def use_transactional_pool() -> None:
+    """Let the rest of a GET request lock or write rows."""
+    db.session.info["is_read_only"] = False

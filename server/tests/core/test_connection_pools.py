@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import func, select, text
 from sqlalchemy.exc import InternalError
 
-from anamel.core.database import db
+from anamel.core.database import db, use_transactional_pool
 from anamel.features.accounts.models import User
 
 
@@ -13,6 +13,14 @@ def test_get_request_cannot_write(app):
 
         with pytest.raises(InternalError, match="read-only"):
             db.session.flush()
+
+
+def test_get_request_can_opt_into_a_transaction(app, user):
+    with app.app_context(), app.test_request_context("/health"):
+        app.preprocess_request()
+        use_transactional_pool()
+
+        assert db.session.scalar(select(User.id).with_for_update()) == user.id
 
 
 @pytest.mark.parametrize("method", ["GET", "PATCH"])
