@@ -32,13 +32,15 @@ export function FakeRecordingCamera({
   useImperativeHandle(ref, () => ({
     startRecording: (maxSeconds) =>
       new Promise((resolve) => {
-        const mediaRecorder = new MediaRecorder(
-          video.current?.srcObject as MediaStream,
-        );
+        const stream = video.current?.srcObject as MediaStream;
+        // A phone records in portrait, but a webcam may not.
+        const { width, height } =
+          stream.getVideoTracks()[0]?.getSettings() ?? {};
+        const mediaRecorder = new MediaRecorder(stream);
         const timer = setTimeout(() => mediaRecorder.stop(), maxSeconds * 1000);
         mediaRecorder.ondataavailable = ({ data }) => {
           clearTimeout(timer);
-          resolve({ uri: URL.createObjectURL(data) });
+          resolve({ uri: URL.createObjectURL(data), width, height });
         };
         mediaRecorder.start();
         recorder.current = mediaRecorder;
