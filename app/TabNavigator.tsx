@@ -8,13 +8,13 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import User from 'lucide-react-native/icons/user';
 
 import { Icon } from '@/src/components/atoms/Icon';
+import { AcademyScreen } from '@/src/components/views/academy/catalog/AcademyScreen';
+import { AccountScreen } from '@/src/components/views/account/AccountScreen';
+import { BoardsScreen } from '@/src/components/views/boards/BoardsScreen';
 import { HomeScreen } from '@/src/components/views/home/HomeScreen';
+import { TranslateScreen } from '@/src/components/views/translate/TranslateScreen';
 
 import { TabBar } from './TabBar';
-import { academyRoutes } from './routes/academy';
-import { accountRoutes } from './routes/account';
-import { boardsRoutes } from './routes/boards';
-import { translateRoutes } from './routes/translate';
 
 export type TabParamList = Record<
   'Home' | 'Translate' | 'Boards' | 'Academy' | 'Account',
@@ -27,25 +27,25 @@ const TABS = [
     name: 'Translate',
     titleKey: 'tabs.translate',
     icon: Hand,
-    component: translateRoutes.tabScreen,
+    component: TranslateScreen,
   },
   {
     name: 'Boards',
     titleKey: 'tabs.boards',
     icon: LayoutGrid,
-    component: boardsRoutes.tabScreen,
+    component: BoardsScreen,
   },
   {
     name: 'Academy',
     titleKey: 'tabs.academy',
     icon: GraduationCap,
-    component: academyRoutes.tabScreen,
+    component: AcademyScreen,
   },
   {
     name: 'Account',
     titleKey: 'tabs.account',
     icon: User,
-    component: accountRoutes.tabScreen,
+    component: AccountScreen,
   },
 ] as const;
 
@@ -58,26 +58,23 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      {TABS.map(
-        ({ name, titleKey, icon, component }) =>
-          component && (
-            <Tabs.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{
-                title: t(titleKey),
-                tabBarIcon: ({ focused, size }) => (
-                  <Icon
-                    icon={icon}
-                    size={size}
-                    color={focused ? 'brand' : 'secondaryText'}
-                  />
-                ),
-              }}
-            />
-          ),
-      )}
+      {TABS.map(({ name, titleKey, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(titleKey),
+            tabBarIcon: ({ focused, size }) => (
+              <Icon
+                icon={icon}
+                size={size}
+                color={focused ? 'brand' : 'secondaryText'}
+              />
+            ),
+          }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

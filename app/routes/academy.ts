@@ -6,7 +6,6 @@ import { LiveLessonFormScreen } from '@/src/components/views/academy/builder/Liv
 import { QuizFormScreen } from '@/src/components/views/academy/builder/QuizFormScreen';
 import { TeacherCoursesScreen } from '@/src/components/views/academy/builder/TeacherCoursesScreen';
 import type { ItemFormParams } from '@/src/components/views/academy/builder/forms';
-import { AcademyScreen } from '@/src/components/views/academy/catalog/AcademyScreen';
 import { CertificateScreen } from '@/src/components/views/academy/certificate/CertificateScreen';
 import { CertificatesScreen } from '@/src/components/views/academy/certificate/CertificatesScreen';
 import { TeacherChatScreen } from '@/src/components/views/academy/chat/TeacherChatScreen';
@@ -55,7 +54,6 @@ declare global {
 }
 
 export const academyRoutes: FeatureRoutes = {
-  tabScreen: AcademyScreen,
   overlays: [AcademyEvents],
   screens: {
     Course: { component: CourseScreen },

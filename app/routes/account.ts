@@ -1,5 +1,4 @@
 import type { ContactKind } from '@/src/components/blocks/ContactForm';
-import { AccountScreen } from '@/src/components/views/account/AccountScreen';
 import { ActivityScreen } from '@/src/components/views/account/ActivityScreen';
 import { ChangeContactScreen } from '@/src/components/views/account/ChangeContactScreen';
 import { CountryPickerScreen } from '@/src/components/views/account/CountryPickerScreen';
@@ -31,7 +30,6 @@ declare global {
 }
 
 export const accountRoutes: FeatureRoutes = {
-  tabScreen: AccountScreen,
   screens: {
     Notifications: { component: ActivityScreen },
     Sessions: { component: ActivityScreen },

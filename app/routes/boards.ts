@@ -28,7 +28,6 @@ declare global {
 }
 
 export const boardsRoutes: FeatureRoutes = {
-  tabScreen: BoardsScreen,
   publicScreens: {
     GuestBoards: { component: withRootRoute(BoardsScreen) },
     CustomPhrases: { component: withRootRoute(CustomPhrasesScreen) },

@@ -6,11 +6,9 @@ import { callsRoutes } from './calls';
 import { contributeRoutes } from './contribute';
 import { inviteRoutes } from './invite';
 import { notificationsRoutes } from './notifications';
-import { translateRoutes } from './translate';
 import type { FeatureRoutes } from './types';
 
 export const featureRoutes: FeatureRoutes[] = [
-  translateRoutes,
   inviteRoutes,
   contributeRoutes,
   boardsRoutes,

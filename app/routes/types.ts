@@ -15,7 +15,6 @@ export interface FeatureRoutes {
   screens?: ScreenMap;
   /** Screens that also open without an account. */
   publicScreens?: ScreenMap;
-  tabScreen?: ComponentType;
   /** Mounted above every screen while signed in, such as the incoming call. */
   overlays?: ComponentType[];
 }
