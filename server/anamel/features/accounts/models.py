@@ -32,7 +32,7 @@ class User(Entity):
     __tablename__ = "users"
     __table_args__ = (
         Index(None, "created_at", "id"),
-        Index("ix_users_providers", "id", postgresql_where=text("role = 'provider'")),
+        Index("ix_users_providers", "name", "id", postgresql_where=text("role = 'provider'")),
         Index(
             None,
             "search_text",

@@ -49,3 +49,15 @@ class AccessLogEntry(Entity):
 
     admin: Mapped[Admin] = relationship(lazy="joined")
     user: Mapped[User | None] = relationship(lazy="joined")
+
+
+class UserCountChange(Entity):
+    """The sum of `amount` is the row count of `users`, whose triggers add these rows.
+
+    Counting `users` takes time in proportion to its size, and a single counter row would
+    serialize sign-ups.
+    """
+
+    __tablename__ = "user_count_changes"
+
+    amount: Mapped[int]

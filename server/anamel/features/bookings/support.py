@@ -4,7 +4,7 @@ import re
 import uuid
 from contextlib import suppress
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import desc, func, or_, select, union
 from sqlalchemy.orm import joinedload
 
 from anamel.core.clock import get_current_time
@@ -33,35 +33,43 @@ _IS_UNRESOLVED = Booking.disagreement.is_not(None) & Booking.resolved_at.is_(Non
 MAX_LOOKUP_USER_COUNT = 200
 
 
-def _build_party_conditions(search_text: str) -> list[ColumnElement[bool]]:
-    is_match = build_user_condition(search_text)
-    columns = (Booking.user_id, Booking.provider_id)
-    statement = select(User.id).where(is_match).limit(MAX_LOOKUP_USER_COUNT + 1)
-    user_ids = db.session.scalars(statement).all()
-    if len(user_ids) <= MAX_LOOKUP_USER_COUNT:
-        return [column.in_(user_ids) for column in columns]
-    return [select(is_match).where(User.id == column).scalar_subquery() for column in columns]
-
-
-def _build_search_condition(search_text: str) -> ColumnElement[bool]:
-    conditions = _build_party_conditions(search_text)
+def _find_booking_ids(search_text: str) -> list[uuid.UUID]:
+    """Read `search_text` as a booking's id, or as a receipt number."""
     with suppress(ValueError):
-        conditions.append(Booking.id == uuid.UUID(search_text))
+        return [uuid.UUID(search_text)]
     # A receipt number is the first eight digits of its payment's id.
-    if re.fullmatch("[0-9a-fA-F]{8}", search_text):
-        first_id, last_id = (uuid.UUID(search_text.ljust(32, digit)) for digit in "0f")
-        statement = select(Payment.subject_id).where(Payment.id.between(first_id, last_id))
-        conditions.append(Booking.id.in_(db.session.scalars(statement).all()))
-    return or_(*conditions)
+    if not re.fullmatch("[0-9a-fA-F]{8}", search_text):
+        return []
+    first_id, last_id = (uuid.UUID(search_text.ljust(32, digit)) for digit in "0f")
+    statement = select(Payment.subject_id).where(Payment.id.between(first_id, last_id))
+    return list(db.session.scalars(statement))
 
 
 def search_bookings(query: PageQuery, search_text: str, status: BookingStatus | None) -> Page:
+    """List the newest bookings first or, if few users match, those that start last."""
     statement = select(Booking).options(*PARTY_OPTIONS)
-    if search_text:
-        statement = statement.where(_build_search_condition(search_text))
     if status:
         statement = statement.filter_by(status=status)
-    return paginate(statement, query, Booking.created_at, Booking.id)
+    if not search_text:
+        return paginate(statement, query, Booking.created_at, Booking.id)
+
+    is_named = Booking.id.in_(_find_booking_ids(search_text))
+    is_match = build_user_condition(search_text)
+    party_columns = (Booking.user_id, Booking.provider_id)
+    user_ids = db.session.scalars(
+        select(User.id).where(is_match).limit(MAX_LOOKUP_USER_COUNT + 1)
+    ).all()
+    if len(user_ids) > MAX_LOOKUP_USER_COUNT:
+        has_party = [select(is_match).where(User.id == c).scalar_subquery() for c in party_columns]
+        statement = statement.where(or_(is_named, *has_party))
+        return paginate(statement, query, Booking.created_at, Booking.id)
+
+    # Sorting index entries first reads one page of rows. For an OR, PostgreSQL tests every row.
+    conditions = (is_named, *(column.in_(user_ids) for column in party_columns))
+    select_keys = select(Booking.start_at, Booking.id)
+    matches = union(*(select_keys.where(condition) for condition in conditions))
+    keys = matches.order_by(desc("start_at"), desc("id")).subquery("keys")
+    return paginate(statement.join(keys, keys.c.id == Booking.id), query, *keys.c)
 
 
 def list_disagreements(query: PageQuery) -> Page:

@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, any_, func, select, union_all
 from sqlalchemy.orm import joinedload
 
 from anamel.core.database import db
@@ -41,8 +41,11 @@ def create_recording_access(user: User, booking_id: uuid.UUID) -> StreamAccess:
 
 
 def build_participant_condition(user_id: uuid.UUID) -> ColumnElement[bool]:
-    is_participant = or_(Booking.user_id == user_id, Booking.provider_id == user_id)
-    return Recording.booking_id.in_(select(Booking.id).where(is_participant))
+    # Unlike an OR, the union reads the ids from the indexes and no row of `bookings`.
+    columns = (Booking.user_id, Booking.provider_id)
+    booking_ids = union_all(*(select(Booking.id).where(column == user_id) for column in columns))
+    # An array makes PostgreSQL use the index of `booking_id`; for IN it scans every recording.
+    return Recording.booking_id == any_(func.array(booking_ids.scalar_subquery()))
 
 
 def list_recordings(query: PageQuery, user_id: uuid.UUID | None = None) -> Page:

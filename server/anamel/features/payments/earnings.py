@@ -4,13 +4,13 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import func, select
 
 from anamel.core.config import get_config
 from anamel.core.database import db
 from anamel.core.errors import ConflictError
 from anamel.core.pagination import Page, PageQuery, paginate
-from anamel.features.accounts.models import User
+from anamel.features.accounts.models import Role, User
 from anamel.features.payments.models import Earning, Payout, PurchaseKind
 from anamel.features.payments.price import calculate_percentage
 
@@ -110,14 +110,10 @@ def list_payouts(provider: User, query: PageQuery) -> Page:
 
 
 def list_unpaid_providers(query: PageQuery) -> Page:
-    provider_ids = (
-        select(Earning.provider_id)
-        .filter_by(payout_id=None)
-        .group_by(Earning.provider_id)
-        .having(func.sum(Earning.amount) != 0)
+    balance = select(func.sum(Earning.amount)).where(
+        Earning.provider_id == User.id, Earning.payout_id.is_(None)
     )
-    # An array makes PostgreSQL use the primary key; for IN it scans every user.
-    statement = select(User).where(User.id == any_(func.array(provider_ids.scalar_subquery())))
+    statement = select(User).where(User.role == Role.PROVIDER, balance.scalar_subquery() != 0)
     return paginate(statement, query, User.name, User.id, descending=False)
 
 
