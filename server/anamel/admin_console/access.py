@@ -3,7 +3,7 @@
 import uuid
 from typing import cast
 
-from flask import current_app, g, redirect, request, session, url_for
+from flask import current_app, flash, g, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
 
 from anamel.core.access import get_access_policy
@@ -40,11 +40,16 @@ def get_current_admin() -> Admin:
     return get_current_admin_session().admin
 
 
-def record_access(action: str, subject_id: object = None, user_id: uuid.UUID | None = None) -> None:
-    """Log that the current admin did `action` to `subject_id`, which belongs to `user_id`.
-
-    A view is committed at once. In a POST the entry is committed with the change.
-    """
+def record_view(action: str, subject_id: object = None, user_id: uuid.UUID | None = None) -> None:
+    """Log that the current admin viewed `subject_id`, which belongs to `user_id`."""
     add_access_log_entry(get_current_admin(), action, subject_id, user_id)
-    if request.method != "POST":
-        commit()
+    commit()
+
+
+def commit_action(
+    action: str, notice: str, subject_id: object = None, user_id: uuid.UUID | None = None
+) -> None:
+    """Commit a change together with its log entry, and show `notice` on the next page."""
+    add_access_log_entry(get_current_admin(), action, subject_id, user_id)
+    commit()
+    flash(notice, "success")

@@ -9,8 +9,14 @@ from anamel.admin_console.access import require_admin
 from anamel.admin_console.commands import admin_commands
 from anamel.admin_console.errors import handle_exception
 from anamel.admin_console.formatting import FILTERS
-from anamel.admin_console.forms import build_page_url, find_refused_form
-from anamel.admin_console.navigation import import_page_modules, list_navigation_entries
+from anamel.admin_console.i18n import install_translations
+from anamel.admin_console.navigation import (
+    count_pending_rows,
+    import_page_modules,
+    list_navigation_entries,
+)
+from anamel.admin_console.refused_forms import find_refused_form
+from anamel.admin_console.urls import build_page_url
 from anamel.app import init_services
 from anamel.core.config import Config
 from anamel.features.admins.sessions import VERIFIED_SESSION_LIFETIME
@@ -46,8 +52,14 @@ def create_console_app(config: Config, integrations: Integrations) -> Flask:
     app.register_error_handler(Exception, handle_exception)
 
     app.jinja_env.add_extension("jinja2.ext.do")
+    install_translations(app)
     app.jinja_env.filters.update(FILTERS)
-    for function in (build_page_url, find_refused_form, list_navigation_entries):
+    for function in (
+        build_page_url,
+        count_pending_rows,
+        find_refused_form,
+        list_navigation_entries,
+    ):
         app.add_template_global(function)
     for page in import_page_modules():
         app.register_blueprint(page.blueprint)

@@ -8,12 +8,16 @@ from enum import StrEnum
 from functools import cache
 from types import ModuleType
 
+from flask import g
+
+from anamel.admin_console.i18n import N_
+
 
 class Section(StrEnum):
-    INTERPRETERS = "Interpreters"
-    MONEY = "Money"
-    COMMUNITY = "Community"
-    ADMINISTRATION = "Administration"
+    INTERPRETERS = N_("Interpreters")
+    MONEY = N_("Money")
+    COMMUNITY = N_("Community")
+    ADMINISTRATION = N_("Administration")
 
 
 @dataclass(frozen=True)
@@ -33,6 +37,7 @@ class UserLink:
 
     label: str
     endpoint: str
+    is_for_providers: bool = False
 
 
 @cache
@@ -45,6 +50,18 @@ def import_page_modules() -> list[ModuleType]:
 def list_navigation_entries() -> list[NavigationEntry]:
     entries = [entry for page in import_page_modules() for entry in getattr(page, "navigation", [])]
     return sorted(entries, key=lambda entry: list(Section).index(entry.section))
+
+
+def count_pending_rows() -> dict[str, int]:
+    """Return the result of each entry's `count_pending` by endpoint, queried once per request."""
+    if "pending_counts" not in g:
+        g.pending_counts = {
+            entry.endpoint: entry.count_pending()
+            for entry in list_navigation_entries()
+            if entry.count_pending
+        }
+    counts: dict[str, int] = g.pending_counts
+    return counts
 
 
 def list_user_links() -> list[UserLink]:

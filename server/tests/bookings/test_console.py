@@ -1,6 +1,7 @@
 import pytest
 
 from anamel.features.bookings.call_operations import report_connected
+from anamel.features.bookings.support import search_bookings
 from anamel.integrations.payment_gateway import GatewayRefusalError
 from tests.bookings.support import create_confirmed_booking, run_operation
 from tests.payments.support import get_gateway, get_kept_amount
@@ -21,6 +22,21 @@ def test_booking_is_found_by_email_id_or_receipt_number(booking, user, console_c
         page = console_client.get("/bookings", query_string={"search": search_text})
         assert f"/bookings/{booking.id}" in page.text
     assert f"/bookings/{booking.id}" not in console_client.get("/bookings?search=nobody").text
+
+
+def test_search_pages_through_bookings_whose_two_parties_match_once_each(booking, client, provider):
+    later_booking = create_confirmed_booking(client, provider, 30, "in_person")
+
+    first_page = search_bookings({"limit": 1}, "@example.com", None)
+    last_page = search_bookings({"cursor": first_page.next_cursor}, "@example.com", None)
+
+    assert [row.id for row in first_page.items + last_page.items] == [later_booking.id, booking.id]
+
+
+def test_search_that_matches_many_users_finds_their_bookings(booking, user, monkeypatch):
+    monkeypatch.setattr("anamel.features.bookings.support.MAX_LOOKUP_USER_COUNT", 0)
+
+    assert [row.id for row in search_bookings({}, user.email, None).items] == [booking.id]
 
 
 def test_disagreement_is_listed_until_it_is_closed(booking, console_client):
@@ -67,7 +83,7 @@ def test_refund_above_the_payment_is_refused(booking, console_client):
 
     response = console_client.submit_form(f"/bookings/{booking.id}/partial-refund", form)
 
-    assert "outside 1..3000" in get_notices(response)[0]
+    assert "more than what is left" in get_notices(response)[0]
 
 
 def test_refused_refund_is_listed_and_can_be_retried(

@@ -7,25 +7,12 @@ from pathlib import Path
 
 import pytest
 
+from anamel.admin_console.errors import ERROR_MESSAGES
+
 SERVER_DIRECTORY = Path(__file__).parents[2]
 APP_DIRECTORY = SERVER_DIRECTORY.parent
 
 CODE_ARGUMENT_INDEXES = {"ApiError": 0, "ConflictError": 0, "ForbiddenError": 1}
-CONSOLE_CODES = {
-    "admin_exists",
-    "alphabet_fixed",
-    "balance_changed",
-    "contribution_not_reviewable",
-    "invalid_provider_status",
-    "refund_not_failed",
-    "refund_too_large",
-    "sign_has_contributions",
-    "sign_is_bundled",
-    "sign_takeover",
-    "sign_text_in_use",
-    "totp_incorrect",
-    "totp_locked",
-}
 UNDISPLAYED_CODES = {
     # Sent to the payment gateway and to the video player.
     "invalid_signature",
@@ -68,7 +55,7 @@ def list_translated_codes():
 def test_every_error_code_that_a_user_can_see_has_a_text(calls):
     codes = list_literal_arguments(calls, CODE_ARGUMENT_INDEXES)
 
-    assert codes - list_translated_codes() == CONSOLE_CODES | UNDISPLAYED_CODES
+    assert codes - list_translated_codes() - ERROR_MESSAGES.keys() == UNDISPLAYED_CODES
 
 
 def test_every_notification_link_names_a_screen_of_the_app(calls):

@@ -1,33 +1,32 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
-from anamel.admin_console.access import get_current_admin, record_access
-from anamel.admin_console.forms import load_form
+from anamel.admin_console.access import commit_action, get_current_admin
+from anamel.admin_console.forms import (
+    EmailFormSchema,
+    load_form,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section
-from anamel.admin_console.pages.sign_in import EmailFormSchema
 from anamel.core.database import db
 from anamel.core.errors import ForbiddenError
-from anamel.core.transactions import commit
 from anamel.features.admins import operations
 from anamel.features.admins.models import Admin
 
 blueprint = Blueprint("admins", __name__, url_prefix="/admins")
-navigation = [NavigationEntry("Admins", "admins.list_admins", Section.ADMINISTRATION)]
+navigation = [NavigationEntry(N_("Admins"), "admins.list_admins", Section.ADMINISTRATION)]
 
 
 def _get_other_admin(admin_id: uuid.UUID) -> Admin:
     if admin_id == get_current_admin().id:
-        raise ForbiddenError("Only another admin can change your account")
+        raise ForbiddenError(f"Admin {admin_id} is the signed-in admin", "own_account")
     return db.get_or_404(Admin, admin_id)
 
 
-def _commit_change(action: str, admin: Admin, hint: str = "") -> ResponseReturnValue:
-    record_access(action, admin.email)
-    commit()
-    flash(f"{action}: {admin.email}. {hint}", "success")
-    return redirect(url_for(".list_admins"))
+def _describe_invitation(admin: Admin) -> str:
+    return _("Ask %(email)s to sign in within 24 hours.") % {"email": admin.email}
 
 
 @blueprint.get("")
@@ -38,18 +37,21 @@ def list_admins() -> str:
 @blueprint.post("")
 def create_admin() -> ResponseReturnValue:
     admin = operations.create_admin(load_form(EmailFormSchema)["email"])
-    return _commit_change("Added an admin", admin, "Ask them to sign in within 24 hours.")
+    commit_action(N_("Added an admin"), _describe_invitation(admin), admin.email)
+    return redirect(url_for(".list_admins"))
 
 
 @blueprint.post("/<uuid:admin_id>/reset")
 def reset_admin(admin_id: uuid.UUID) -> ResponseReturnValue:
     admin = _get_other_admin(admin_id)
     operations.reset_admin(admin)
-    return _commit_change("Reset an admin", admin, "Ask them to sign in within 24 hours.")
+    commit_action(N_("Reset an admin"), _describe_invitation(admin), admin.email)
+    return redirect(url_for(".list_admins"))
 
 
 @blueprint.post("/<uuid:admin_id>/disable")
 def disable_admin(admin_id: uuid.UUID) -> ResponseReturnValue:
     admin = _get_other_admin(admin_id)
     operations.disable_admin(admin)
-    return _commit_change("Disabled an admin", admin)
+    commit_action(N_("Disabled an admin"), _("The admin is disabled."), admin.email)
+    return redirect(url_for(".list_admins"))

@@ -1,15 +1,20 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields, validate
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import MoneyField, get_page_query, load_form, load_query
+from anamel.admin_console.access import commit_action, record_view
+from anamel.admin_console.forms import (
+    MoneyField,
+    get_page_query,
+    load_form,
+    load_query,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
 from anamel.core.database import db
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.bookings import support
 from anamel.features.bookings.models import Booking, BookingStatus
 from anamel.features.payments.earnings import list_subject_earnings
@@ -17,12 +22,15 @@ from anamel.features.payments.operations import list_subject_payments
 
 blueprint = Blueprint("bookings", __name__, url_prefix="/bookings")
 navigation = [
-    NavigationEntry("Bookings", "bookings.list_bookings", Section.MONEY),
+    NavigationEntry(N_("Bookings"), "bookings.list_bookings", Section.MONEY),
     NavigationEntry(
-        "Disagreements", "bookings.list_disagreements", Section.MONEY, support.count_disagreements
+        N_("Disagreements"),
+        "bookings.list_disagreements",
+        Section.MONEY,
+        support.count_disagreements,
     ),
 ]
-user_links = [UserLink("Bookings", "bookings.list_bookings")]
+user_links = [UserLink(N_("Bookings"), "bookings.list_bookings")]
 
 
 class BookingSearchSchema(RequestSchema):
@@ -45,7 +53,7 @@ def list_bookings() -> str:
     query = load_query(BookingSearchSchema)
     search_text = str(query.get("search") or query.get("user_id") or "")
     page = support.search_bookings(get_page_query(), search_text, query.get("status"))
-    return render_template("bookings/list.html", page=page, statuses=list(BookingStatus))
+    return render_template("bookings/list.html", page=page, statuses=BookingStatus)
 
 
 @blueprint.get("/disagreements")
@@ -57,7 +65,7 @@ def list_disagreements() -> str:
 @blueprint.get("/<uuid:booking_id>")
 def show_booking(booking_id: uuid.UUID) -> str:
     booking = db.get_or_404(Booking, booking_id)
-    record_access("Viewed a booking", booking.id, booking.user_id)
+    record_view(N_("Viewed a booking"), booking.id, booking.user_id)
     return render_template(
         "bookings/detail.html",
         booking=booking,
@@ -66,26 +74,26 @@ def show_booking(booking_id: uuid.UUID) -> str:
     )
 
 
-def _finish_action(booking: Booking, action: str, message: str) -> ResponseReturnValue:
-    record_access(action, booking.id, booking.user_id)
-    commit()
-    flash(message, "success")
+def _finish_action(booking: Booking, action: str, notice: str) -> ResponseReturnValue:
+    commit_action(action, notice, booking.id, booking.user_id)
     return redirect(url_for(".show_booking", booking_id=booking.id))
 
 
 @blueprint.post("/<uuid:booking_id>/full-refund")
 def refund_in_full(booking_id: uuid.UUID) -> ResponseReturnValue:
     booking = support.refund_in_full(booking_id, **load_form(FullRefundSchema))
-    return _finish_action(booking, "Refunded a booking in full", "The booking is refunded.")
+    return _finish_action(booking, N_("Refunded a booking in full"), _("The booking is refunded."))
 
 
 @blueprint.post("/<uuid:booking_id>/partial-refund")
 def refund_in_part(booking_id: uuid.UUID) -> ResponseReturnValue:
     booking = support.refund_in_part(booking_id, **load_form(PartialRefundSchema))
-    return _finish_action(booking, "Refunded a part of a booking", "The refund is on its way.")
+    return _finish_action(
+        booking, N_("Refunded a part of a booking"), _("The refund is on its way.")
+    )
 
 
 @blueprint.post("/<uuid:booking_id>/resolve")
 def resolve_disagreement(booking_id: uuid.UUID) -> ResponseReturnValue:
     booking = support.resolve_disagreement(booking_id)
-    return _finish_action(booking, "Closed a disagreement", "The disagreement is closed.")
+    return _finish_action(booking, N_("Closed a disagreement"), _("The disagreement is closed."))

@@ -1,22 +1,26 @@
 import uuid
-from typing import Any
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
-from marshmallow import ValidationError, fields, validate, validates_schema
+from marshmallow import fields, validate
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import LocalDateTimeField, get_page_query, load_form
+from anamel.admin_console.access import commit_action
+from anamel.admin_console.forms import (
+    LocalDateTimeField,
+    get_page_query,
+    load_form,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
+from anamel.core.errors import InvalidInputError
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.contributions import campaigns
 from anamel.features.contributions.models import Campaign
 
 blueprint = Blueprint("campaigns", __name__, url_prefix="/campaigns")
-navigation = [NavigationEntry("Campaigns", "campaigns.list_campaigns", Section.COMMUNITY)]
+navigation = [NavigationEntry(N_("Campaigns"), "campaigns.list_campaigns", Section.COMMUNITY)]
 
 
 class CampaignFormSchema(RequestSchema):
@@ -25,11 +29,6 @@ class CampaignFormSchema(RequestSchema):
     start_at = LocalDateTimeField(required=True)
     end_at = LocalDateTimeField(required=True)
     target_count = fields.Integer(required=True, validate=validate.Range(1, 1_000_000))
-
-    @validates_schema
-    def validate_period(self, values: dict[str, Any], **_options: object) -> None:
-        if values["end_at"] <= values["start_at"]:
-            raise ValidationError("Must be after the start.", "end_at")
 
 
 @blueprint.get("")
@@ -50,17 +49,16 @@ def show_campaign_form(campaign_id: uuid.UUID | None = None) -> str:
 @blueprint.post("/<uuid:campaign_id>")
 def save_campaign(campaign_id: uuid.UUID | None = None) -> ResponseReturnValue:
     campaign = db.get_or_404(Campaign, campaign_id) if campaign_id else Campaign()
-    campaigns.save_campaign(campaign, **load_form(CampaignFormSchema))
-    record_access("Saved a campaign", campaign.id)
-    commit()
-    flash("The campaign is saved.", "success")
+    values = load_form(CampaignFormSchema)
+    if values["end_at"] <= values["start_at"]:
+        raise InvalidInputError({"end_at": [_("Must be after the start.")]})
+    campaigns.save_campaign(campaign, **values)
+    commit_action(N_("Saved a campaign"), _("The campaign is saved."), campaign.id)
     return redirect(url_for(".list_campaigns"))
 
 
 @blueprint.post("/<uuid:campaign_id>/delete")
 def delete_campaign(campaign_id: uuid.UUID) -> ResponseReturnValue:
     campaigns.delete_campaign(db.get_or_404(Campaign, campaign_id))
-    record_access("Deleted a campaign", campaign_id)
-    commit()
-    flash("The campaign is deleted.", "success")
+    commit_action(N_("Deleted a campaign"), _("The campaign is deleted."), campaign_id)
     return redirect(url_for(".list_campaigns"))

@@ -1,16 +1,19 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.formatting import format_label
-from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.access import commit_action, record_view
+from anamel.admin_console.forms import (
+    get_page_query,
+    load_form,
+    load_query,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
 from anamel.core.database import db
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.contributions import review
 from anamel.features.contributions.examples import count_examples
 from anamel.features.contributions.models import ContributionStatus, RejectionReason
@@ -21,19 +24,19 @@ from anamel.features.signs.vocabulary import load_signs
 blueprint = Blueprint("contributions", __name__, url_prefix="/contributions")
 navigation = [
     NavigationEntry(
-        "Contributions",
+        N_("Contributions"),
         "contributions.list_contributions",
         Section.COMMUNITY,
         count_pending=review.count_awaiting_review,
     )
 ]
-user_links = [UserLink("Contributions", "contributions.list_contributions")]
+user_links = [UserLink(N_("Contributions"), "contributions.list_contributions")]
 
 STATUS_LABELS = {
-    ContributionStatus.UPLOADED: "To review",
-    ContributionStatus.ACCEPTED: "Accepted",
-    ContributionStatus.REJECTED: "Rejected",
-    ContributionStatus.PROCESSING: "Processing",
+    ContributionStatus.UPLOADED: N_("To review"),
+    ContributionStatus.ACCEPTED: N_("Accepted"),
+    ContributionStatus.REJECTED: N_("Rejected"),
+    ContributionStatus.PROCESSING: N_("Processing"),
 }
 
 
@@ -66,7 +69,7 @@ def show_contribution(contribution_id: uuid.UUID) -> str:
     contribution = review.get_contribution(contribution_id)
     media = db.session.get(Media, contribution.media_id) if contribution.media_id else None
     is_reviewable = contribution.status is ContributionStatus.UPLOADED
-    record_access("Viewed a contribution", contribution.id, contribution.user_id)
+    record_view(N_("Viewed a contribution"), contribution.id, contribution.user_id)
     return render_template(
         "contributions/detail.html",
         contribution=contribution,
@@ -77,7 +80,7 @@ def show_contribution(contribution_id: uuid.UUID) -> str:
         is_reviewable=is_reviewable,
         candidates=review.rank_contribution(contribution) if is_reviewable else [],
         takeovers=review.find_takeovers(contribution) if is_reviewable else [],
-        reasons=[(reason, format_label(reason)) for reason in RejectionReason],
+        reasons=RejectionReason,
         status_labels=STATUS_LABELS,
     )
 
@@ -92,25 +95,31 @@ def _redirect_to_next_contribution() -> ResponseReturnValue:
 @blueprint.post("/<uuid:contribution_id>/accept")
 def accept_contribution(contribution_id: uuid.UUID) -> ResponseReturnValue:
     review.accept_contribution(contribution_id)
-    record_access("Accepted a contribution", contribution_id)
-    commit()
-    flash("The clip is accepted. Translate uses it within a minute.", "success")
+    commit_action(
+        N_("Accepted a contribution"),
+        _("The clip is accepted. Translate uses it within a minute."),
+        contribution_id,
+    )
     return _redirect_to_next_contribution()
 
 
 @blueprint.post("/<uuid:contribution_id>/reject")
 def reject_contribution(contribution_id: uuid.UUID) -> ResponseReturnValue:
     review.reject_contribution(contribution_id, **load_form(RejectionFormSchema))
-    record_access("Rejected a contribution", contribution_id)
-    commit()
-    flash("The clip is rejected and its video deleted.", "success")
+    commit_action(
+        N_("Rejected a contribution"),
+        _("The clip is rejected and its video deleted."),
+        contribution_id,
+    )
     return _redirect_to_next_contribution()
 
 
 @blueprint.post("/<uuid:contribution_id>/delete")
 def delete_contribution(contribution_id: uuid.UUID) -> ResponseReturnValue:
     review.delete_contribution(contribution_id)
-    record_access("Deleted a contribution", contribution_id)
-    commit()
-    flash("The clip is deleted. Translate forgets it within a minute.", "success")
+    commit_action(
+        N_("Deleted a contribution"),
+        _("The clip is deleted. Translate forgets it within a minute."),
+        contribution_id,
+    )
     return redirect(url_for(".list_contributions", status=ContributionStatus.ACCEPTED))

@@ -1,16 +1,20 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields, validate
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.access import commit_action
+from anamel.admin_console.forms import (
+    SearchQuerySchema,
+    get_page_query,
+    load_form,
+    load_query,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
-from anamel.admin_console.pages.users import SearchQuerySchema
 from anamel.core.database import db
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.accounts.models import User
 from anamel.features.admins.user_search import search_users
 from anamel.features.bookings import support
@@ -19,8 +23,10 @@ from anamel.features.bookings.offers import get_offers
 MAX_GRANT_MINUTES = 600
 
 blueprint = Blueprint("emergency_minutes", __name__, url_prefix="/emergency-minutes")
-navigation = [NavigationEntry("Emergency minutes", "emergency_minutes.list_grants", Section.MONEY)]
-user_links = [UserLink("Emergency minutes", "emergency_minutes.show_minutes")]
+navigation = [
+    NavigationEntry(N_("Emergency minutes"), "emergency_minutes.list_grants", Section.MONEY)
+]
+user_links = [UserLink(N_("Emergency minutes"), "emergency_minutes.show_minutes")]
 
 
 class GrantFormSchema(RequestSchema):
@@ -52,7 +58,5 @@ def show_minutes(user_id: uuid.UUID) -> str:
 @blueprint.post("/<uuid:user_id>")
 def grant_minutes(user_id: uuid.UUID) -> ResponseReturnValue:
     support.grant_emergency_minutes(db.get_or_404(User, user_id), **load_form(GrantFormSchema))
-    record_access("Granted emergency minutes", user_id=user_id)
-    commit()
-    flash("The minutes are granted.", "success")
+    commit_action(N_("Granted emergency minutes"), _("The minutes are granted."), user_id=user_id)
     return redirect(url_for(".show_minutes", user_id=user_id))

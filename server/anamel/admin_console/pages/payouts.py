@@ -1,21 +1,24 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import get_page_query, load_form
+from anamel.admin_console.access import commit_action
+from anamel.admin_console.forms import (
+    get_page_query,
+    load_form,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
 from anamel.core.database import db
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.accounts.models import User
 from anamel.features.payments import earnings
 
 blueprint = Blueprint("payouts", __name__, url_prefix="/payouts")
-navigation = [NavigationEntry("Payouts", "payouts.list_balances", Section.MONEY)]
-user_links = [UserLink("Earnings and payouts", "payouts.show_balance")]
+navigation = [NavigationEntry(N_("Payouts"), "payouts.list_balances", Section.MONEY)]
+user_links = [UserLink(N_("Earnings and payouts"), "payouts.show_balance", is_for_providers=True)]
 
 
 class PayoutFormSchema(RequestSchema):
@@ -45,7 +48,5 @@ def show_balance(user_id: uuid.UUID) -> str:
 @blueprint.post("/<uuid:user_id>")
 def record_payout(user_id: uuid.UUID) -> ResponseReturnValue:
     payout = earnings.record_payout(user_id, **load_form(PayoutFormSchema))
-    record_access("Recorded a payout", payout.id, user_id)
-    commit()
-    flash("The payout is recorded.", "success")
+    commit_action(N_("Recorded a payout"), _("The payout is recorded."), payout.id, user_id)
     return redirect(url_for(".show_balance", user_id=user_id))

@@ -1,14 +1,18 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.access import commit_action, record_view
+from anamel.admin_console.forms import (
+    get_page_query,
+    load_form,
+    load_query,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.media.models import MediaKind
 from anamel.features.media.urls import create_media_url
 from anamel.features.providers import applications
@@ -19,7 +23,7 @@ from anamel.features.suspensions import operations as suspensions
 blueprint = Blueprint("providers", __name__, url_prefix="/providers")
 navigation = [
     NavigationEntry(
-        "Providers",
+        N_("Providers"),
         "providers.list_providers",
         Section.INTERPRETERS,
         applications.count_pending_applications,
@@ -43,7 +47,7 @@ def list_providers() -> str:
         "providers/list.html",
         page=applications.list_applications(**filters, query=get_page_query()),
         status=filters["status"],
-        status_options=[(status.value, status.capitalize()) for status in ProviderStatus],
+        statuses=ProviderStatus,
     )
 
 
@@ -61,8 +65,9 @@ def show_documents(provider_id: uuid.UUID) -> str:
     provider = get_provider(provider_id)
     documents = applications.list_documents(provider_id)
     for document in documents:
-        name = "an ID document" if document.kind is MediaKind.ID_DOCUMENT else "a certificate"
-        record_access(f"Viewed {name}", document.id, provider_id)
+        is_identity = document.kind is MediaKind.ID_DOCUMENT
+        action = N_("Viewed an ID document") if is_identity else N_("Viewed a certificate")
+        record_view(action, document.id, provider_id)
     return render_template(
         "providers/documents.html",
         provider=provider,
@@ -71,27 +76,27 @@ def show_documents(provider_id: uuid.UUID) -> str:
     )
 
 
-def _finish_decision(provider_id: uuid.UUID, action: str, message: str) -> ResponseReturnValue:
-    record_access(action, user_id=provider_id)
-    commit()
-    flash(message, "success")
+def _finish_decision(provider_id: uuid.UUID, action: str, notice: str) -> ResponseReturnValue:
+    commit_action(action, notice, user_id=provider_id)
     return redirect(url_for(".show_provider", provider_id=provider_id))
 
 
 @blueprint.post("/<uuid:provider_id>/approve")
 def approve_provider(provider_id: uuid.UUID) -> ResponseReturnValue:
     applications.approve_provider(provider_id)
-    return _finish_decision(provider_id, "Approved a provider", "The provider is approved.")
+    return _finish_decision(provider_id, N_("Approved a provider"), _("The provider is approved."))
 
 
 @blueprint.post("/<uuid:provider_id>/reject")
 def reject_provider(provider_id: uuid.UUID) -> ResponseReturnValue:
     applications.reject_provider(provider_id, **load_form(DecisionFormSchema))
-    return _finish_decision(provider_id, "Rejected an application", "The application is rejected.")
+    return _finish_decision(
+        provider_id, N_("Rejected an application"), _("The application is rejected.")
+    )
 
 
 @blueprint.post("/<uuid:provider_id>/suspend")
 def suspend_provider(provider_id: uuid.UUID) -> ResponseReturnValue:
     suspensions.suspend_provider(provider_id, **load_form(DecisionFormSchema))
-    message = "The provider is suspended, and the open bookings are refunded."
-    return _finish_decision(provider_id, "Suspended a provider", message)
+    notice = _("The provider is suspended, and the open bookings are refunded.")
+    return _finish_decision(provider_id, N_("Suspended a provider"), notice)

@@ -1,20 +1,25 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import get_page_query, load_query
+from anamel.admin_console.access import commit_action
+from anamel.admin_console.forms import (
+    get_page_query,
+    load_query,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section
 from anamel.core.schemas import RequestSchema
-from anamel.core.transactions import commit
 from anamel.features.payments import refunds
 from anamel.integrations.payment_gateway import RefundStatus
 
 blueprint = Blueprint("refunds", __name__, url_prefix="/refunds")
 navigation = [
-    NavigationEntry("Refunds", "refunds.list_refunds", Section.MONEY, refunds.count_failed_refunds)
+    NavigationEntry(
+        N_("Refunds"), "refunds.list_refunds", Section.MONEY, refunds.count_failed_refunds
+    )
 ]
 
 
@@ -32,7 +37,5 @@ def list_refunds() -> str:
 @blueprint.post("/<uuid:refund_id>/retry")
 def retry_refund(refund_id: uuid.UUID) -> ResponseReturnValue:
     refunds.retry_failed_refund(refund_id)
-    record_access("Retried a refund", refund_id)
-    commit()
-    flash("The refund was sent again.", "success")
+    commit_action(N_("Retried a refund"), _("The refund was sent again."), refund_id)
     return redirect(url_for(".list_refunds"))

@@ -1,20 +1,23 @@
 import uuid
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields, validate
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.forms import get_page_query, load_query
+from anamel.admin_console.access import commit_action
+from anamel.admin_console.forms import (
+    get_page_query,
+    load_query,
+)
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section
 from anamel.core.schemas import RequestSchema
-from anamel.core.transactions import commit
 from anamel.features.moderation import operations
 
 blueprint = Blueprint("reports", __name__, url_prefix="/reports")
 navigation = [
     NavigationEntry(
-        "Reports", "reports.list_reports", Section.INTERPRETERS, operations.count_open_reports
+        N_("Reports"), "reports.list_reports", Section.INTERPRETERS, operations.count_open_reports
     )
 ]
 
@@ -33,7 +36,5 @@ def list_reports() -> str:
 @blueprint.post("/<uuid:report_id>/resolve")
 def resolve_report(report_id: uuid.UUID) -> ResponseReturnValue:
     operations.resolve_report(report_id)
-    record_access("Resolved a report", report_id)
-    commit()
-    flash("The report is resolved.", "success")
+    commit_action(N_("Resolved a report"), _("The report is resolved."), report_id)
     return redirect(url_for(".list_reports"))

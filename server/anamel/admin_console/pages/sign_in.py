@@ -7,11 +7,15 @@ from anamel.admin_console.access import (
     find_browser_session,
     get_current_admin_session,
 )
-from anamel.admin_console.forms import load_form
+from anamel.admin_console.forms import (
+    EmailFormSchema,
+    load_form,
+)
+from anamel.admin_console.i18n import _, get_language
 from anamel.core.access import allow_anonymous
 from anamel.core.config import get_config
 from anamel.core.extensions import limiter
-from anamel.core.schemas import EmailField, RequestSchema
+from anamel.core.schemas import RequestSchema
 from anamel.core.transactions import commit
 from anamel.features.accounts.schemas import CodeField
 from anamel.features.admins import sign_in
@@ -20,10 +24,6 @@ from anamel.features.admins.sessions import revoke_admin_session
 blueprint = Blueprint("sign_in", __name__)
 
 limit_attempts = limiter.limit(lambda: get_config().sign_in_rate_limit)
-
-
-class EmailFormSchema(RequestSchema):
-    email = EmailField(required=True)
 
 
 class CodeFormSchema(RequestSchema):
@@ -36,7 +36,7 @@ def _replace_session(token: str) -> None:
 
 
 def _restart_sign_in() -> ResponseReturnValue:
-    flash("The sign-in has expired. Start again.", "danger")
+    flash(_("The sign-in has expired. Start again."), "danger")
     return redirect(url_for(".show_email_form"))
 
 
@@ -51,7 +51,7 @@ def show_email_form() -> str:
 @limit_attempts
 def request_email_code() -> ResponseReturnValue:
     session["email"] = load_form(EmailFormSchema)["email"]
-    sign_in.request_email_code(session["email"])
+    sign_in.request_email_code(session["email"], get_language())
     commit()
     return redirect(url_for(".show_code_form"))
 

@@ -1,22 +1,19 @@
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from marshmallow import fields, validate
 
-from anamel.admin_console.access import record_access
-from anamel.admin_console.formatting import format_label
+from anamel.admin_console.access import commit_action
 from anamel.admin_console.forms import get_page_query, load_form, load_query
+from anamel.admin_console.i18n import N_, _
 from anamel.admin_console.navigation import NavigationEntry, Section
 from anamel.core.schemas import RequestSchema, TextField
-from anamel.core.transactions import commit
 from anamel.features.contributions.examples import count_examples
 from anamel.features.contributions.review import delete_added_sign
 from anamel.features.signs import vocabulary
 from anamel.features.signs.paging import paginate_sequence
 
 blueprint = Blueprint("vocabulary", __name__, url_prefix="/vocabulary")
-navigation = [NavigationEntry("Vocabulary", "vocabulary.list_signs", Section.COMMUNITY)]
-
-CATEGORY_OPTIONS = [(category, format_label(category)) for category in vocabulary.CATEGORIES]
+navigation = [NavigationEntry(N_("Vocabulary"), "vocabulary.list_signs", Section.COMMUNITY)]
 
 
 class SignFilterSchema(RequestSchema):
@@ -39,7 +36,7 @@ def list_signs() -> str:
         "vocabulary/list.html",
         page=page,
         counts=count_examples(sign.id for sign in page.items),
-        categories=CATEGORY_OPTIONS,
+        categories=vocabulary.CATEGORIES,
         category=filters.get("category"),
     )
 
@@ -48,23 +45,19 @@ def list_signs() -> str:
 @blueprint.get("/<sign_id>")
 def show_sign_form(sign_id: str | None = None) -> str:
     sign = vocabulary.get_sign(sign_id) if sign_id else None
-    return render_template("vocabulary/form.html", sign=sign, categories=CATEGORY_OPTIONS)
+    return render_template("vocabulary/form.html", sign=sign, categories=vocabulary.CATEGORIES)
 
 
 @blueprint.post("/new")
 @blueprint.post("/<sign_id>")
 def save_sign(sign_id: str | None = None) -> ResponseReturnValue:
     sign = vocabulary.save_sign(sign_id, **load_form(SignFormSchema))
-    record_access("Saved a sign", sign.id)
-    commit()
-    flash("The sign is saved.", "success")
+    commit_action(N_("Saved a sign"), _("The sign is saved."), sign.id)
     return redirect(url_for(".list_signs", search=sign.text_ar))
 
 
 @blueprint.post("/<sign_id>/delete")
 def delete_sign(sign_id: str) -> ResponseReturnValue:
     delete_added_sign(sign_id)
-    record_access("Deleted a sign", sign_id)
-    commit()
-    flash("The sign is deleted.", "success")
+    commit_action(N_("Deleted a sign"), _("The sign is deleted."), sign_id)
     return redirect(url_for(".list_signs"))

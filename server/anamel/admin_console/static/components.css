@@ -37,38 +37,10 @@
   overflow-wrap: anywhere;
   white-space: pre-line;
 }
+.ltr-text {
+  overflow-wrap: break-word;
+}
 
-.table-card {
-  padding: 0;
-  overflow-x: auto;
-}
-table {
-  width: 100%;
-  border-collapse: collapse;
-  font-size: 15px;
-}
-th,
-td {
-  padding: 12px 16px;
-  text-align: start;
-}
-th {
-  background: var(--inset);
-  color: var(--secondary-text);
-  font-size: 14px;
-  font-weight: 600;
-  white-space: nowrap;
-}
-td {
-  border-top: 1px solid var(--border);
-}
-td a:not(.button) {
-  font-weight: 600;
-  text-decoration: none;
-}
-td a:not(.button):hover {
-  text-decoration: underline;
-}
 .details {
   display: grid;
   grid-template-columns: max-content minmax(0, 1fr);
@@ -214,7 +186,7 @@ textarea {
   color: inherit;
   font: inherit;
 }
-input:is([type='checkbox'], [type='radio']) {
+input[type='checkbox'] {
   width: 20px;
   accent-color: var(--brand);
 }
@@ -249,8 +221,25 @@ video,
   background: var(--video);
   object-fit: contain;
 }
-progress,
-meter {
-  width: 100%;
-  accent-color: var(--brand);
+
+@media (width < 600px) {
+  .card:not(.table-card),
+  dialog {
+    padding: 16px;
+  }
+  .statistic strong {
+    font-size: 24px;
+  }
+  .details {
+    grid-template-columns: 96px minmax(0, 1fr);
+    column-gap: 12px;
+  }
+  .badge {
+    border-radius: 12px;
+    white-space: normal;
+  }
+  .tabs a,
+  .button {
+    padding-inline: 16px;
+  }
 }

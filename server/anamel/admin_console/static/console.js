@@ -20,3 +20,8 @@ document.addEventListener('submit', (event) => {
   submittedForms.add(event.target);
 });
 window.addEventListener('pageshow', () => submittedForms.clear());
+
+for (const cell of document.querySelectorAll('td')) {
+  const headings = cell.closest('table').querySelectorAll('th');
+  cell.dataset.label = headings[cell.cellIndex].textContent;
+}

@@ -17,7 +17,7 @@ main,
 }
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(200px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(200px, 45%), 1fr));
   gap: 16px;
 }
 .columns {
@@ -47,6 +47,11 @@ main,
   padding: 16px;
   background: var(--brand-surface);
 }
+.signed-out .sidebar {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+}
 .signed-out main {
   padding: 32px;
   border: 1px solid var(--border);
@@ -70,23 +75,27 @@ main,
 }
 .signed-in .sidebar {
   display: flex;
-  flex-direction: column;
-  gap: 16px;
-  padding: 24px 16px;
+  justify-content: space-between;
+  gap: 8px;
+  padding: 12px 16px;
   background: var(--brand-surface);
 }
+.menu {
+  flex-direction: column;
+  gap: 12px;
+  border: 0;
+  background: var(--brand-surface);
+  color: inherit;
+}
 .sidebar nav {
-  display: flex;
   flex: 1;
-  flex-wrap: wrap;
-  align-content: start;
 }
 .sidebar nav a {
   display: flex;
   align-items: center;
   justify-content: space-between;
   gap: 8px;
-  padding: 6px 16px;
+  padding: 4px 16px;
   border-radius: 999px;
   color: var(--text);
   text-decoration: none;
@@ -100,22 +109,47 @@ main,
   font-weight: 600;
 }
 .sidebar .section {
-  width: 100%;
+  display: block;
   padding: 12px 16px 2px;
   color: var(--secondary-text);
   font-size: 12px;
   font-weight: 600;
-  letter-spacing: 0.06em;
   text-transform: uppercase;
 }
 .sidebar .account {
-  display: grid;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
   gap: 8px;
   padding-inline: 16px;
-  overflow-wrap: anywhere;
+}
+.sidebar .account small {
+  width: 100%;
+}
+.language {
+  padding-block: 10px;
+  font-weight: 600;
 }
 
-@media (min-width: 900px) {
+/* The menu is a drawer in a narrow window, and always open in a wide one. */
+@media (width < 900px) {
+  .menu:popover-open {
+    display: flex;
+    width: min(280px, 85%);
+    height: 100%;
+    margin-inline-end: auto;
+    padding: 16px;
+  }
+  .menu::backdrop {
+    background: var(--backdrop);
+  }
+  .sidebar nav a {
+    min-height: 44px;
+  }
+}
+
+@media (width >= 900px) {
   .signed-in {
     display: grid;
     grid-template-columns: 256px minmax(0, 1fr);
@@ -123,15 +157,26 @@ main,
   .signed-in .sidebar {
     position: sticky;
     top: 0;
+    flex-direction: column;
+    gap: 16px;
     height: 100vh;
+    padding-block: 24px;
     overflow-y: auto;
   }
-  .sidebar nav {
-    flex-flow: column nowrap;
+  .sidebar .menu-button {
+    display: none;
+  }
+  .menu {
+    position: static;
+    display: flex;
+    flex: 1;
+    width: auto;
+    padding: 0;
+    overflow: visible;
   }
 }
 
-@media (max-width: 600px) {
+@media (width < 600px) {
   .signed-in main,
   .signed-out main {
     padding: 16px;

@@ -56,8 +56,7 @@ body {
     sans-serif;
 }
 h1,
-h2,
-h3 {
+h2 {
   color: var(--brand);
   font-family: var(--heading-font);
   overflow-wrap: anywhere;
@@ -67,9 +66,6 @@ h1 {
 }
 h2 {
   font-size: 20px;
-}
-h3 {
-  font-size: 17px;
 }
 a {
   color: var(--brand);

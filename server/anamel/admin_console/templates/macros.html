@@ -9,11 +9,21 @@
   <bdi class="user-text" dir="auto">{{ text or "–" }}</bdi>
 {%- endmacro %}
 
+{# A phone number, email address or id. #}
+{% macro ltr_text(text) -%}
+  <bdi class="ltr-text" dir="ltr">{{ text or "–" }}</bdi>
+{%- endmacro %}
+
+{% macro language_link() %}
+  {% set code, name = ("en", "English") if get_language() == "ar" else ("ar", "العربية") %}
+  <a class="language" href="{{ url_for('language.set_language', code=code) }}" lang="{{ code }}">{{ name }}</a>
+{% endmacro %}
+
 {% macro user_link(user) -%}
   {% if user %}
-    <a href="{{ url_for('users.show_user', user_id=user.id) }}">{{ user_text(user.name or "No name") }}</a>
+    <a href="{{ url_for('users.show_user', user_id=user.id) }}">{{ user_text(user.name or _("No name")) }}</a>
   {% else %}
-    <span class="secondary">Deleted account</span>
+    <span class="secondary">{{ _("Deleted account") }}</span>
   {% endif %}
 {%- endmacro %}
 
@@ -25,7 +35,7 @@
 {% endmacro %}
 
 {# {% call(row) ui.table(["Name"], rows) %}<td>{{ row.name }}</td>{% endcall %} #}
-{% macro table(headings, rows, empty="Nothing here yet.") %}
+{% macro table(headings, rows, empty=None) %}
   {% if rows %}
     <div class="card table-card">
       <table>
@@ -34,22 +44,22 @@
       </table>
     </div>
   {% else %}
-    {{ empty_state(empty) }}
+    {{ empty_state(empty or _("Nothing here yet.")) }}
   {% endif %}
 {% endmacro %}
 
 {% macro pagination(page) %}
   {% if page.next_cursor or request.args.cursor %}
-    <nav class="actions" aria-label="Pages">
-      {% if request.args.cursor %}<a class="button" href="{{ build_page_url(cursor=None) }}">First page</a>{% endif %}
-      {% if page.next_cursor %}<a class="button" href="{{ build_page_url(cursor=page.next_cursor) }}">Next page</a>{% endif %}
+    <nav class="actions" aria-label="{{ _('Pages') }}">
+      {% if request.args.cursor %}<a class="button" href="{{ build_page_url(cursor=None) }}">{{ _("First page") }}</a>{% endif %}
+      {% if page.next_cursor %}<a class="button" href="{{ build_page_url(cursor=page.next_cursor) }}">{{ _("Next page") }}</a>{% endif %}
     </nav>
   {% endif %}
 {% endmacro %}
 
 {# Links that set the query parameter `name`. `options` holds (value, label) pairs. #}
 {% macro filter_tabs(name, options, selected) %}
-  <nav class="tabs" aria-label="{{ name | label }}">
+  <nav class="tabs" aria-label="{{ _('Filter') }}">
     {% for value, text in options %}
       <a href="{{ build_page_url(cursor=None, **{name: value}) }}" {% if value == selected %}aria-current="true"{% endif %}>{{ text }}</a>
     {% endfor %}
@@ -58,12 +68,33 @@
 
 {% macro search_form(label) %}
   <form class="search" role="search">
-    {% for name, value in request.args.items() if name not in ("search", "cursor") %}
+    {% for name, value in request.args.items() if name not in ("search", "user_id", "cursor") %}
       <input type="hidden" name="{{ name }}" value="{{ value }}">
     {% endfor %}
-    <input type="search" name="search" dir="auto" maxlength="254" value="{{ request.args.search }}" aria-label="{{ label }}" placeholder="{{ label }}">
-    <button class="button">Search</button>
+    <input type="search" name="search" maxlength="254" value="{{ request.args.search }}" aria-label="{{ label }}" placeholder="{{ label }}">
+    <button class="button">{{ _("Search") }}</button>
   </form>
+{% endmacro %}
+
+{# Shown while the query string limits a list to one user or one sign. #}
+{% macro filter_notice() %}
+  {% if request.args.user_id or request.args.sign_id %}
+    <p class="notice brand">
+      {{ _("Only one user's rows are shown.") if request.args.user_id else _("Only one sign's clips are shown.") }}
+      <a href="{{ build_page_url(user_id=None, sign_id=None, cursor=None) }}">{{ _("Show all") }}</a>
+    </p>
+  {% endif %}
+{% endmacro %}
+
+{# A page of users, each with a button that opens `endpoint` for that user. #}
+{% macro user_picker(page, endpoint, label) %}
+  {% call(user) table([_("Name"), _("Phone"), _("Email"), _("Action")], page.items, _("No user matches.")) %}
+    <td>{{ user_link(user) }}</td>
+    <td>{{ ltr_text(user.phone) }}</td>
+    <td>{{ ltr_text(user.email) }}</td>
+    <td><a class="button" href="{{ url_for(endpoint, user_id=user.id) }}">{{ label }}</a></td>
+  {% endcall %}
+  {{ pagination(page) }}
 {% endmacro %}
 
 {# `items` holds (term, value) pairs. #}
@@ -80,7 +111,7 @@
   </div>
 {% endmacro %}
 
-{% macro video(url, poster_url=None, label="Video") %}
+{% macro video(url, label, poster_url=None) %}
   <video src="{{ url }}" {% if poster_url %}poster="{{ poster_url }}"{% endif %} aria-label="{{ label }}" controls controlslist="nodownload" playsinline preload="metadata"></video>
 {% endmacro %}
 
@@ -119,7 +150,7 @@
       {% elif type == "checkbox" %}
         <input type="checkbox" value="true" {{ "checked" if value }} {{ attributes | xmlattr }}>
       {% else %}
-        <input type="{{ type }}" dir="auto" value="{{ value }}" {{ attributes | xmlattr }}>
+        <input type="{{ type }}" dir="{{ 'auto' if type == 'text' else 'ltr' }}" value="{{ value }}" {{ attributes | xmlattr }}>
       {% endif %}
     </label>
     {% if hint %}<small>{{ hint }}</small>{% endif %}
@@ -137,8 +168,8 @@
       <p>{{ question }}</p>
       {% if body %}{{ body() }}{% endif %}
       <div class="actions">
-        <button class="button {{ tone }}">Confirm</button>
-        <button type="button" class="button" data-closes-dialog>Cancel</button>
+        <button class="button {{ tone }}">{{ _("Confirm") }}</button>
+        <button type="button" class="button" data-closes-dialog>{{ _("Cancel") }}</button>
       </div>
     {% endcall %}
   </dialog>

@@ -27,12 +27,12 @@ def create_totp(admin: Admin) -> pyotp.TOTP:
     return pyotp.TOTP(secret, name=admin.email, issuer="Anamel admin")
 
 
-def request_email_code(email: str) -> None:
+def request_email_code(email: str, language: Language) -> None:
     """Send a code if `email` is an active admin's. No outcome reveals whether it is."""
     admin = find_admin(email)
     if admin and admin.is_active:
         with suppress(ApiError):
-            issue_code(Contact("email", email), ADMIN_SIGN_IN_PURPOSE, Language.ENGLISH)
+            issue_code(Contact("email", email), ADMIN_SIGN_IN_PURPOSE, language)
 
 
 def verify_email_code(email: str, code: str) -> str:
@@ -46,7 +46,9 @@ def verify_email_code(email: str, code: str) -> str:
     except ApiError as error:
         raise refusal from error
     if admin.enrollment_deadline and admin.enrollment_deadline <= get_current_time():
-        raise ForbiddenError("The invitation has expired. Ask another admin to reset your account")
+        raise ForbiddenError(
+            f"The enrollment_deadline of admin {admin.id} has passed", "invitation_expired"
+        )
     return create_admin_session(admin, is_verified=False)
 
 
@@ -67,8 +69,9 @@ def verify_totp(session: AdminSession, code: str) -> str:
     now = get_current_time()
     if admin.locked_until and admin.locked_until > now:
         minute_count = math.ceil((admin.locked_until - now) / timedelta(minutes=1))
-        message = f"Too many wrong codes. Try again in {minute_count} min"
-        raise ApiError("totp_locked", message, HTTPStatus.TOO_MANY_REQUESTS)
+        message = f"Admin {admin.id} is locked until {admin.locked_until}"
+        details = {"minute_count": minute_count}
+        raise ApiError("totp_locked", message, HTTPStatus.TOO_MANY_REQUESTS, details=details)
 
     step = _find_unused_totp_step(admin, code)
     if step is None:

@@ -1,9 +1,7 @@
 {% extends "layout.html" %}
-{% block title %}Access log{{ " of one user" if is_filtered }}{% endblock %}
-{% block actions %}
-  {% if is_filtered %}<a class="button" href="{{ url_for('.list_entries') }}">Show all</a>{% endif %}
-{% endblock %}
+{% block title %}{{ _("Access log") }}{% endblock %}
 {% block content %}
+  {{ ui.filter_notice() }}
   {% include "access_log/table.html" %}
   {{ ui.pagination(page) }}
 {% endblock %}

@@ -1,13 +1,11 @@
 {% extends "layout.html" %}
-{% block title %}Contributions{% endblock %}
-{% block actions %}
-  {% if filters.sign_id or filters.user_id %}
-    <a class="button" href="{{ build_page_url(sign_id=None, user_id=None, cursor=None) }}">Show all signs and users</a>
-  {% endif %}
-{% endblock %}
+{% block title %}{{ _("Contributions") }}{% endblock %}
 {% block content %}
-  {{ ui.filter_tabs("status", status_labels.items(), filters.status) }}
-  {% call(contribution) ui.table(["Sign", "English", "Contributor", "Sent", "Note"], page.items, "No clips here.") %}
+  {{ ui.filter_notice() }}
+  {% set options = [] %}
+  {% for status, text in status_labels.items() %}{% do options.append((status, _(text))) %}{% endfor %}
+  {{ ui.filter_tabs("status", options, filters.status) }}
+  {% call(contribution) ui.table([_("Sign"), _("English"), _("Contributor"), _("Sent"), _("Note")], page.items, _("No clips here.")) %}
     {% set sign = signs[contribution.sign_id] %}
     <td><a href="{{ url_for('.show_contribution', contribution_id=contribution.id) }}">{{ ui.user_text(sign.text_ar) }}</a></td>
     <td>{{ ui.user_text(sign.text_en) }}</td>
@@ -17,7 +15,7 @@
       {% if contribution.refusal or contribution.rejection_reason %}
         {{ ui.badge((contribution.refusal or contribution.rejection_reason) | label, "danger") }}
       {% elif contribution.dictionary_consent %}
-        {{ ui.badge("May appear in the dictionary", "brand") }}
+        {{ ui.badge(_("May appear in the dictionary"), "brand") }}
       {% endif %}
     </td>
   {% endcall %}

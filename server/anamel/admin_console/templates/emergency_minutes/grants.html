@@ -1,4 +1,4 @@
-{% call(grant) ui.table(["Date", "User", "Minutes", "Reason"], page.items, "No grants yet.") %}
+{% call(grant) ui.table([_("Date"), _("User"), _("Minutes"), _("Reason")], page.items, _("No grants yet.")) %}
   <td class="nowrap">{{ grant.created_at | datetime }}</td>
   <td>{{ ui.user_link(grant.user) }}</td>
   <td>{{ grant.minutes }}</td>

@@ -1,4 +1,4 @@
-{% call(earning) ui.table(["Date", "For", "Platform-funded", "Gross", "Commission", "Earned", "Payout"], earnings, "No earnings yet.") %}
+{% call(earning) ui.table([_("Date"), _("For"), _("Platform-funded"), _("Gross"), _("Commission"), _("Earned"), _("Payout")], earnings, _("No earnings yet.")) %}
   <td class="nowrap">{{ earning.created_at | datetime }}</td>
   <td>
     {% if earning.kind == "course" %}
@@ -11,5 +11,5 @@
   <td class="nowrap">{{ earning.gross_amount | money }}</td>
   <td class="nowrap">{{ earning.commission | money }}</td>
   <td class="nowrap">{{ earning.amount | money }}</td>
-  <td>{{ ui.badge("Paid", "success") if earning.payout_id else ui.badge("Unpaid", "accent") }}</td>
+  <td>{{ ui.badge(_("Paid out"), "success") if earning.payout_id else ui.badge(_("Unpaid"), "accent") }}</td>
 {% endcall %}

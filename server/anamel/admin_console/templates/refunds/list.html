@@ -1,8 +1,8 @@
 {% extends "layout.html" %}
-{% block title %}Refunds{% endblock %}
+{% block title %}{{ _("Refunds") }}{% endblock %}
 {% block content %}
-  {{ ui.filter_tabs("status", [("failed", "Failed"), ("pending", "Pending"), ("succeeded", "Succeeded")], status) }}
-  {% call(refund) ui.table(["Date", "For", "Amount", "Reason", "Gateway payment", "Status"], page.items, "No " ~ status ~ " refunds. Start a refund from its booking.") %}
+  {{ ui.filter_tabs("status", ["failed", "pending", "succeeded"] | options, status) }}
+  {% call(refund) ui.table([_("Date"), _("For"), _("Amount"), _("Reason"), _("Gateway payment"), _("Status")], page.items, _("No refunds here. Start a refund from its booking or its course purchase.")) %}
     <td class="nowrap">{{ refund.created_at | datetime }}</td>
     <td>
       {% if refund.payment.kind == "course" %}
@@ -16,7 +16,7 @@
     <td><small>{{ refund.payment.intent_id }}</small></td>
     <td>
       {% if status == "failed" %}
-        {{ ui.confirm_button("Retry", url_for(".retry_refund", refund_id=refund.id), "The gateway or the bank refused this refund. Read the reason in the gateway's dashboard, then send it again.", "primary") }}
+        {{ ui.confirm_button(_("Retry"), url_for(".retry_refund", refund_id=refund.id), _("The gateway or the bank refused this refund. Read the reason in the gateway's dashboard, then send it again."), "primary") }}
       {% else %}
         {{ ui.badge(status | label, "success" if status == "succeeded" else "accent") }}
       {% endif %}

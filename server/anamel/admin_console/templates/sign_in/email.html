@@ -1,8 +1,8 @@
 {% extends "layout.html" %}
-{% block title %}Sign in{% endblock %}
+{% block title %}{{ _("Sign in") }}{% endblock %}
 {% block content %}
-  <p>For the Anamel team. We will email you a code.</p>
-  {% call ui.form(url_for(".request_email_code"), "Send the code") %}
-    {{ ui.field("email", "Email", type="email", autocomplete="username", autofocus="") }}
+  <p>{{ _("For the Anamel team. We will email you a code.") }}</p>
+  {% call ui.form(url_for(".request_email_code"), _("Send the code")) %}
+    {{ ui.field("email", _("Email"), type="email", autocomplete="username", autofocus="") }}
   {% endcall %}
 {% endblock %}
