@@ -57,16 +57,40 @@ export function setMedicalCardDraft(draft: MedicalCardDraft | undefined): void {
   useMedicalCardDraftStore.setState(addTimestamp({ draft }));
 }
 
-/** Gives the card entered signed out to `ownerId`, in place of the one edited at `replacedTimeMs`. */
+/** A card filled in hastily while signed out must not erase the account's allergies. */
+function mergeDetails(
+  account: MedicalDetails,
+  guest: MedicalDetails,
+): MedicalDetails {
+  const mergeList = (name: 'allergies' | 'conditions' | 'medications') => [
+    ...new Set([...account[name], ...guest[name]]),
+  ];
+  const { contactName, contactPhone } = guest.contactPhone ? guest : account;
+  return {
+    fullName: guest.fullName || account.fullName,
+    bloodType: guest.bloodType ?? account.bloodType,
+    allergies: mergeList('allergies'),
+    conditions: mergeList('conditions'),
+    medications: mergeList('medications'),
+    contactName,
+    contactPhone,
+    smsTemplate: guest.smsTemplate || account.smsTemplate,
+  };
+}
+
+/** Gives the card entered signed out to `ownerId`, merged into that user's `accountCard`. */
 export async function adoptGuestCard(
   ownerId: string,
-  replacedTimeMs?: number,
+  accountCard?: Schemas['MedicalCard'] | null,
 ): Promise<void> {
   const { record } = useMedicalCardStore.getState();
   if (record?.ownerId === null) {
+    const { details } = record.value;
     const value = {
-      ...record.value,
-      updatedAtMs: getEditTimeMs(replacedTimeMs),
+      details: accountCard
+        ? mergeDetails(accountCard.details, details)
+        : details,
+      updatedAtMs: getEditTimeMs(accountCard?.updatedAtMs),
     };
     await useMedicalCardStore.setState({
       record: { value, ownerId, isSynced: false },

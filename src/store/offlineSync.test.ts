@@ -23,7 +23,16 @@ import {
 } from './phrasesStore';
 import { expireSession, signOut, startSession } from './sessionStore';
 
-const DETAILS = { fullName: 'Maryam', allergies: ['Penicillin'] };
+const DETAILS = {
+  fullName: 'Maryam',
+  bloodType: 'O+',
+  allergies: ['Penicillin'],
+  conditions: [],
+  medications: [],
+  contactName: 'Mum',
+  contactPhone: '+971501234567',
+  smsTemplate: '',
+};
 
 let api;
 let adapters;
@@ -301,10 +310,34 @@ describe('ownership', () => {
     await saveMedicalCard(DETAILS);
     await signInAnotherUser();
 
-    await adoptGuestCard('other', futureTimeMs);
+    await adoptGuestCard('other', {
+      details: DETAILS,
+      updatedAtMs: futureTimeMs,
+    });
     await syncOfflineData();
 
     expect(serverCard.updatedAtMs).toBeGreaterThan(futureTimeMs);
+  });
+
+  test("an adopted card adds to the account's and empties none of its fields", async () => {
+    const contact = { contactName: '', contactPhone: '+971507654321' };
+    expireSession('token');
+    await saveMedicalCard({
+      ...DETAILS,
+      ...contact,
+      fullName: '',
+      bloodType: null,
+      allergies: ['Latex'],
+    });
+    await signInAnotherUser();
+
+    await adoptGuestCard('other', { details: DETAILS, updatedAtMs: 1 });
+
+    expect(getPhoneDetails()).toEqual({
+      ...DETAILS,
+      ...contact,
+      allergies: ['Penicillin', 'Latex'],
+    });
   });
 });
 

@@ -31,7 +31,11 @@ import { usePreferencesStore } from '@/src/store/preferencesStore';
 import { type ColorRole, radii, spacing } from '@/src/theme';
 
 import { FailedContactSheet } from './FailedContactSheet';
-import { LIST_NAMES, findMedicalTerm } from './medicalTerms';
+import {
+  LIST_NAMES,
+  findMedicalTerm,
+  removeContradictions,
+} from './medicalTerms';
 import { useEmergencyActions } from './useEmergencyActions';
 
 function translateToBoth(key: TranslationKey): string {
@@ -134,7 +138,7 @@ function DetailCards({ details }: { details: MedicalDetails }) {
         <FieldCard
           key={name}
           labelKey={`medicalCard.${name}`}
-          values={details[name]}
+          values={removeContradictions(details[name])}
           tint={name === 'allergies' ? 'dangerTint' : undefined}
         />
       ))}

@@ -21,6 +21,7 @@ import {
   MEDICAL_TERMS,
   type MedicalTerm,
   findMedicalTerm,
+  removeContradictions,
 } from './medicalTerms';
 
 interface MedicalListFieldProps {
@@ -32,13 +33,17 @@ interface MedicalListFieldProps {
 export function MedicalListField({ control, name }: MedicalListFieldProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
-  const entries = splitEntries(field.value);
+  const entries = removeContradictions(splitEntries(field.value));
   const selectedTerms = entries.map(findMedicalTerm);
+
+  function addTerm(term: MedicalTerm): string[] {
+    return removeContradictions([...entries, term[getLanguage()]]);
+  }
 
   function toggleTerm(term: MedicalTerm): void {
     const newEntries = selectedTerms.includes(term)
       ? entries.filter((_, index) => selectedTerms[index] !== term)
-      : [...entries, term[getLanguage()]];
+      : addTerm(term);
     field.onChange(newEntries.join('\n'));
   }
 
@@ -61,6 +66,7 @@ export function MedicalListField({ control, name }: MedicalListFieldProps) {
             label={term[getLanguage()]}
             icon={selectedTerms.includes(term) ? Check : Plus}
             isSelected={selectedTerms.includes(term)}
+            disabled={!addTerm(term).includes(term[getLanguage()])}
             onPress={() => toggleTerm(term)}
             style={{ paddingHorizontal: spacing.sm, gap: spacing.xxs }}
           />

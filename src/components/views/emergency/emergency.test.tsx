@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
 import {
   saveMedicalCard,
@@ -30,16 +31,6 @@ function renderEmergency() {
   });
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-function typeText(label, text) {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
-}
-
 function storeCard(details = {}) {
   return saveMedicalCard({
     ...convertToDetails(convertToDraft()),
@@ -61,7 +52,7 @@ test('the preset SMS requests no location', async () => {
   await storeCard({ smsTemplate: 'Come home now' });
   await renderEmergency();
 
-  await pressButton('Ready message');
+  await pressControl('Ready message');
 
   expect(adapters.emergency.composedMessages).toEqual([
     { recipient: CONTACT_PHONE, text: 'Come home now' },
@@ -73,7 +64,7 @@ test('the location SMS leads with the template, then the coordinates', async () 
   await storeCard({ fullName: 'Maryam' });
   await renderEmergency();
 
-  await pressButton('Share location');
+  await pressControl('Share location');
 
   expect(adapters.emergency.composedMessages[0].text.split('\n')).toEqual([
     TEMPLATE,
@@ -88,7 +79,7 @@ test('without SMS service the number and the text are shown', async () => {
   await storeCard({ contactName: 'Mum' });
   await renderEmergency();
 
-  await pressButton('Ready message');
+  await pressControl('Ready message');
 
   expect(screen.getByText(TEMPLATE)).toBeOnTheScreen();
   expect(screen.getByText(/\+971 50 123 4567/)).toBeOnTheScreen();
@@ -98,8 +89,8 @@ test('the contact and a bystander number open the dialer', async () => {
   await storeCard();
   await renderEmergency();
 
-  await pressButton('Call my contact');
-  await pressButton(/Ambulance/);
+  await pressControl('Call my contact');
+  await pressControl(/Ambulance/);
 
   expect(adapters.emergency.dialedNumbers).toEqual([CONTACT_PHONE, '998']);
 });
@@ -112,20 +103,43 @@ test('the card shows a common entry in both languages, and an empty list as not 
   });
   await renderEmergency();
 
-  await pressButton('Medical card');
+  await pressControl('Medical card');
 
   expect(screen.getByText('البنسلين')).toBeOnTheScreen();
   expect(screen.getByText('Penicillin')).toBeOnTheScreen();
   expect(screen.getByText('غير مسجّل · Not recorded')).toBeOnTheScreen();
 });
 
+test('the card never shows "No known allergies" beside an allergy', async () => {
+  await storeCard({ allergies: ['No known allergies', 'Shrimp'] });
+  await renderEmergency();
+
+  await pressControl('Medical card');
+
+  expect(screen.getByText('Shrimp')).toBeOnTheScreen();
+  expect(screen.queryByText('No known allergies')).toBeNull();
+});
+
+test('choosing an allergy replaces "No known allergies" and disables it', async () => {
+  await renderEmergency();
+  await pressControl('Add a contact');
+  await pressControl('No known allergies', 'checkbox');
+
+  await pressControl('Penicillin', 'checkbox');
+
+  expect(screen.getByLabelText('Allergies')).toHaveDisplayValue('Penicillin');
+  expect(
+    screen.getByRole('checkbox', { name: 'No known allergies' }),
+  ).toBeDisabled();
+});
+
 test('the editor stores trimmed entries and an E.164 phone, in secure storage only', async () => {
   await renderEmergency();
-  await pressButton('Add a contact');
-  await typeText("Contact's phone", '٠٥٠١٢٣٤٥٦٧');
-  await typeText('Allergies', ' Shrimp \n\nShrimp\nDust');
+  await pressControl('Add a contact');
+  typeText("Contact's phone", '٠٥٠١٢٣٤٥٦٧');
+  typeText('Allergies', ' Shrimp \n\nShrimp\nDust');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(useMedicalCardStore.getState().record.value.details).toMatchObject({
     contactPhone: CONTACT_PHONE,
@@ -138,22 +152,22 @@ test('the editor stores trimmed entries and an E.164 phone, in secure storage on
 
 test('unsaved input returns when the editor opens again', async () => {
   await renderEmergency();
-  await pressButton('Add a contact');
-  await typeText('Medications', 'Ventolin');
-  await pressButton('Back');
+  await pressControl('Add a contact');
+  typeText('Medications', 'Ventolin');
+  await pressControl('Back');
 
-  await pressButton('Add a contact');
+  await pressControl('Add a contact');
 
   expect(screen.getByDisplayValue('Ventolin')).toBeOnTheScreen();
 });
 
 test('a failed write shows an error and keeps the input', async () => {
   await renderEmergency();
-  await pressButton('Add a contact');
-  await typeText('Medications', 'Ventolin');
+  await pressControl('Add a contact');
+  typeText('Medications', 'Ventolin');
   adapters.secureStorage.setItem = () => Promise.reject(new Error('Keychain'));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(
     await screen.findByText('Something went wrong. Try again.'),

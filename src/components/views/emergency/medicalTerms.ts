@@ -8,6 +8,8 @@ export const LIST_NAMES = ['allergies', 'conditions', 'medications'] as const;
 
 export type ListName = (typeof LIST_NAMES)[number];
 
+const NO_ALLERGIES = { ar: 'لا حساسية معروفة', en: 'No known allergies' };
+
 export const MEDICAL_TERMS: Record<ListName, MedicalTerm[]> = {
   allergies: [
     { ar: 'البنسلين', en: 'Penicillin' },
@@ -15,7 +17,7 @@ export const MEDICAL_TERMS: Record<ListName, MedicalTerm[]> = {
     { ar: 'أدوية السلفا', en: 'Sulfa drugs' },
     { ar: 'اللاتكس', en: 'Latex' },
     { ar: 'المكسرات', en: 'Nuts' },
-    { ar: 'لا حساسية معروفة', en: 'No known allergies' },
+    NO_ALLERGIES,
   ],
   conditions: [
     { ar: 'السكري', en: 'Diabetes' },
@@ -45,4 +47,12 @@ export function findMedicalTerm(entry: string): MedicalTerm | undefined {
     .find(({ ar, en }) =>
       [ar, en].map(normalizeTerm).includes(normalizeTerm(entry)),
     );
+}
+
+/** Drops "No known allergies" from a list that names an allergy, since a paramedic may read only that line. */
+export function removeContradictions(entries: string[]): string[] {
+  const otherEntries = entries.filter(
+    (entry) => findMedicalTerm(entry) !== NO_ALLERGIES,
+  );
+  return otherEntries.length > 0 ? otherEntries : entries;
 }

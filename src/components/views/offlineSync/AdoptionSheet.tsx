@@ -38,23 +38,23 @@ export function AdoptionSheet() {
   const guestCard = useMedicalCardStore(({ record }) =>
     record?.ownerId === null ? record.value : null,
   );
-  const accountCard = useQuery(guestCard && 'medical-card', fetchMedicalCard, {
-    isCachedOffline: false,
-  });
-  const replacedCard = guestCard && accountCard.data?.card;
+  const { data: account } = useQuery(
+    guestCard && 'medical-card',
+    fetchMedicalCard,
+    {
+      isCachedOffline: false,
+    },
+  );
   const decision = useAction(async (isAdopted: boolean) => {
     await Promise.all(
       isAdopted && userId
-        ? [
-            adoptGuestPhrases(userId),
-            adoptGuestCard(userId, replacedCard?.updatedAtMs),
-          ]
+        ? [adoptGuestPhrases(userId), adoptGuestCard(userId, account?.card)]
         : [discardGuestPhrases(), discardGuestCard()],
     );
     void syncOfflineData();
   });
-  // The user must know that a card would be replaced, so the question waits for the server's answer.
-  const isReady = guestCard ? accountCard.data !== undefined : phraseCount > 0;
+  // Adoption merges into the account's card, so the question waits for it.
+  const isReady = guestCard ? account !== undefined : phraseCount > 0;
 
   return (
     <Sheet
@@ -90,7 +90,9 @@ export function AdoptionSheet() {
           leading={<IconTile icon={LayoutGrid} />}
         />
       )}
-      {replacedCard && <Notice message={t('adoption.replacesCard')} />}
+      {account?.card && (
+        <Notice tone="brand" message={t('adoption.mergesCard')} />
+      )}
     </Sheet>
   );
 }
