@@ -17,6 +17,8 @@ export interface Turn {
   text: string;
   /** What the speech engine reads in place of `text`. */
   spokenText?: string;
+  /** What the deaf side reads in place of `text`: a board's phrase in the app's language. */
+  userText?: string;
 }
 
 interface ConversationState {

@@ -31,7 +31,7 @@ type Input = DeafInput | 'hearingTyping';
 export function ConversationScreen() {
   const { t } = useTranslation();
   const speech = useSpeech();
-  const { partnerLanguage, getPartnerWording } = useWording();
+  const { partnerLanguage, getPartnerWording, getUserWording } = useWording();
   const dictation = useDictation(partnerLanguage);
   const [input, setInput] = useState<Input>();
   usePreventRemove(input !== undefined, () => setInput(undefined));
@@ -67,7 +67,8 @@ export function ConversationScreen() {
 
   function sendPhrase(phrase: Phrase): void {
     const { text, spokenText } = getPartnerWording(phrase);
-    sendTurn({ side: 'deaf', text, spokenText });
+    const userText = getUserWording(phrase).text;
+    sendTurn({ side: 'deaf', text, spokenText, userText });
   }
 
   function renderView() {

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import openHands from '@iconify-icons/fluent-emoji-flat/open-hands';
 import wavingHand from '@iconify-icons/fluent-emoji-flat/waving-hand';
@@ -50,13 +50,24 @@ export function Transcript({ side, onSpeak }: TranscriptProps) {
   const styles = useStyles();
   const turns = useConversationStore((state) => state.turns);
   const scrollView = useRef<ScrollView>(null);
-  const scrollToNewest = () =>
-    scrollView.current?.scrollToEnd({ animated: false });
+  const newestTop = useRef(0);
+
+  /** Shows the start of the newest turn, since a long one is taller than the half. */
+  function scrollToNewest(): void {
+    scrollView.current?.scrollTo({ y: newestTop.current, animated: false });
+  }
+
+  function handleNewestLayout({ nativeEvent }: LayoutChangeEvent): void {
+    newestTop.current = nativeEvent.layout.y;
+    scrollToNewest();
+  }
 
   function renderTurn(turn: Turn, index: number) {
     const isNewest = index === turns.length - 1;
+    const shownText = (side === 'deaf' && turn.userText) || turn.text;
+    const onLayout = isNewest ? handleNewestLayout : undefined;
     const newestVariant =
-      turn.text.length > MAX_TITLE_LENGTH ? 'subheading' : 'title';
+      shownText.length > MAX_TITLE_LENGTH ? 'subheading' : 'title';
     const style = [
       styles.bubble,
       styles[turn.side],
@@ -68,14 +79,16 @@ export function Transcript({ side, onSpeak }: TranscriptProps) {
       <Text
         variant={isNewest ? newestVariant : 'body'}
         aria-live={isNewest ? 'polite' : undefined}
+        maxFontSizeMultiplier={isNewest ? 1.5 : 2}
       >
-        {turn.text}
+        {shownText}
       </Text>
     );
     return onSpeak && turn.side === 'deaf' ? (
       <Pressable
         key={turn.id}
-        aria-label={t('conversation.speakAgain', { text: turn.text })}
+        aria-label={t('conversation.speakAgain', { text: shownText })}
+        onLayout={onLayout}
         onPress={() => onSpeak(turn)}
         style={[style, styles.pressable]}
       >
@@ -83,7 +96,7 @@ export function Transcript({ side, onSpeak }: TranscriptProps) {
         <Icon icon={Volume2} size={18} />
       </Pressable>
     ) : (
-      <View key={turn.id} style={style}>
+      <View key={turn.id} onLayout={onLayout} style={style}>
         {text}
       </View>
     );

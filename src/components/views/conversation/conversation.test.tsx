@@ -4,6 +4,7 @@ import {
   addFakeStreamServer,
   createSegment,
 } from '@/dev/fakes/jest/translation';
+import { pressControl } from '@/dev/testing/interactions';
 import { renderScreens, setIsOnline, setUpApp } from '@/dev/testing/renderApp';
 import { useBoardsStore } from '@/src/store/boardsStore';
 import { addTurn } from '@/src/store/conversationStore';
@@ -21,16 +22,12 @@ function renderConversation() {
   return renderScreens({ Conversation: ConversationScreen });
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 function getTranscript(side) {
   return within(screen.getByTestId(`transcript-${side}`));
 }
 
 async function dictateText(text) {
-  await pressButton('Speak');
+  await pressControl('Speak');
   act(() => adapters.dictation.emitText(text));
 }
 
@@ -44,14 +41,14 @@ test('the camera and the microphone are closed on arrival', async () => {
 test('dictation can be edited before it is sent', async () => {
   await renderConversation();
   await dictateText('Where does it heart');
-  await pressButton("I've finished");
+  await pressControl("I've finished");
 
-  await pressButton('Edit');
+  await pressControl('Edit');
   fireEvent.changeText(
     screen.getByDisplayValue('Where does it heart'),
     'Where does it hurt?',
   );
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(
     getTranscript('deaf').getByText('Where does it hurt?'),
@@ -63,7 +60,7 @@ test('dictation stops while the app speaks, and keeps its text', async () => {
   await renderConversation();
   await dictateText('Good morning');
 
-  await pressButton('Say again: Hello');
+  await pressControl('Say again: Hello');
 
   expect(adapters.dictation.isListening).toBe(false);
   expect(screen.getByText('Good morning')).toBeOnTheScreen();
@@ -92,20 +89,31 @@ test("dictation uses the other person's language", async () => {
   useBoardsStore.setState({ partnerLanguage: 'ar' });
   await renderConversation();
 
-  await pressButton('تحدّث');
+  await pressControl('تحدّث');
 
   expect(adapters.dictation.language).toBe('ar');
+});
+
+test("each side reads a board's phrase in its own language", async () => {
+  useBoardsStore.setState({ partnerLanguage: 'ar' });
+  await renderConversation();
+  await pressControl('Board');
+
+  await pressControl('Water');
+
+  expect(getTranscript('deaf').getByText('I need water')).toBeOnTheScreen();
+  expect(getTranscript('hearing').getByText('أحتاج ماء')).toBeOnTheScreen();
 });
 
 test('signs are spoken only when sent, with a guess marked', async () => {
   const streamServer = addFakeStreamServer(api);
   await renderConversation();
-  await pressButton('Sign');
+  await pressControl('Sign');
   await streamServer.sendSegment(createSegment('صداع'));
   await streamServer.sendSegment(createSegment('دواء', { confidence: 0.4 }));
   expect(adapters.speech.utterances).toEqual([]);
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(adapters.speech.utterances).toMatchObject([{ text: 'صداع دواء؟' }]);
 });
@@ -113,10 +121,10 @@ test('signs are spoken only when sent, with a guess marked', async () => {
 test('sending signs releases the camera', async () => {
   const streamServer = addFakeStreamServer(api);
   await renderConversation();
-  await pressButton('Sign');
+  await pressControl('Sign');
   await streamServer.sendSegment(createSegment('صداع'));
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(adapters.webrtc.openedMedia[0].release).toHaveBeenCalled();
 });
@@ -140,7 +148,7 @@ test('the rotation of the top half can be switched off', async () => {
   await renderConversation();
   expect(screen.getByTestId('hearing-half')).toHaveStyle(rotation);
 
-  await pressButton('Turn the top half upright');
+  await pressControl('Turn the top half upright');
 
   expect(screen.getByTestId('hearing-half')).not.toHaveStyle(rotation);
 });
