@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
+import { pressControl } from '@/dev/testing/interactions';
 import { renderWithProviders, setUpApp } from '@/dev/testing/renderApp';
+import { savePhrase, usePhrasesStore } from '@/src/store/phrasesStore';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -13,13 +15,13 @@ beforeEach(async () => {
 
 async function openSignIn() {
   await renderWithProviders(<RootNavigator />);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in or sign up' }));
+  await pressControl('Sign in or sign up');
 }
 
 async function submitPhone(phone) {
   await openSignIn();
   fireEvent.changeText(await screen.findByLabelText('Phone number'), phone);
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressControl('Send code');
 }
 
 async function submitCode(code) {
@@ -39,7 +41,7 @@ test('only email is offered without an SMS sender', async () => {
 test('the privacy page opens before signing in', async () => {
   await openSignIn();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Privacy' }));
+  await pressControl('Privacy');
 
   expect(await screen.findByText('Identity documents')).toBeOnTheScreen();
 });
@@ -92,6 +94,26 @@ test('a new user is asked for a name', async () => {
   await submitCode('123456');
 
   expect(await screen.findByText("What's your name?")).toBeOnTheScreen();
+});
+
+test('leaving the name form returns to Welcome and keeps what was entered signed out', async () => {
+  await savePhrase({ textAr: 'ماء', textEn: '' });
+  api.user.name = '';
+  await submitCode('123456');
+
+  await pressControl('Use another phone or email');
+
+  expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen();
+  expect(usePhrasesStore.getState().records).toHaveLength(1);
+});
+
+test("signed out, Emergency's interpreter leads to the sign-in", async () => {
+  await renderWithProviders(<RootNavigator />);
+  await pressControl('Emergency');
+
+  await pressControl('Sign in to call');
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
 });
 
 test('a 401 returns to Welcome with the reason', async () => {

@@ -3,6 +3,9 @@ import { type Schemas, callApi } from './client';
 export type User = Schemas['User'];
 export type Contact = { phone: string } | { email: string };
 
+/** The limit of the name and of the city. */
+export const MAX_PROFILE_TEXT_LENGTH = 80;
+
 export function fetchSignInMethods(): Promise<Schemas['SignInMethods']> {
   return callApi((client) => client.GET('/auth/methods'));
 }

@@ -46,8 +46,8 @@ export function writeCachedQuery(key: string, data: unknown): void {
   useQueryCacheStore.setState({ entries: Object.fromEntries(entries) });
 }
 
-function clearQueryCache(): unknown {
-  return useQueryCacheStore.setState(({ generation }) => ({
+export async function clearQueryCache(): Promise<void> {
+  await useQueryCacheStore.setState(({ generation }) => ({
     entries: {},
     generation: generation + 1,
   }));

@@ -7,7 +7,11 @@ import type { ApiError } from '@/src/api/errors';
 
 import { useDataDeletionStore } from './dataDeletionStore';
 import { eraseLocalData, registerLocalData } from './localData';
-import { PROFILE_QUERY_KEY, writeCachedQuery } from './queryCacheStore';
+import {
+  PROFILE_QUERY_KEY,
+  clearQueryCache,
+  writeCachedQuery,
+} from './queryCacheStore';
 import { createPersistOptions, secureStorage } from './storage';
 
 interface Session {
@@ -58,11 +62,20 @@ export function expireSession(refusedToken: string, error?: ApiError): void {
   }
 }
 
-/** Signs out at once and erases the phone's data. Offline, the token is only discarded. */
-export async function signOut(): Promise<void> {
+/** Ends the session at once. Offline, the token is only discarded. */
+async function endSession(): Promise<void> {
   const revocation = revokeSession().catch(() => undefined);
   useSessionStore.setState(SIGNED_OUT);
-  await Promise.all([eraseLocalData('signedOut'), revocation]);
+  await revocation;
+}
+
+export async function signOut(): Promise<void> {
+  await Promise.all([endSession(), eraseLocalData('signedOut')]);
+}
+
+/** Leaves an account that has no name yet. What was entered signed out stays on the phone. */
+export async function cancelSignUp(): Promise<void> {
+  await Promise.all([endSession(), clearQueryCache()]);
 }
 
 registerLocalData({ load: useSessionStore.persist.rehydrate });

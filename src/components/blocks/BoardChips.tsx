@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/src/components/atoms/Chip';
 import { Row } from '@/src/components/atoms/Stack';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { BOARD_CATEGORIES, type BoardCategory } from '@/src/locale/phrases';
 import { spacing } from '@/src/theme';
 
@@ -13,6 +14,7 @@ interface BoardChipsProps {
 /** The chips wrap instead of scrolling, so that every board is one tap away. */
 export function BoardChips({ value, onChange }: BoardChipsProps) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row role="radiogroup" aria-label={t('boards.title')} gap="xxs" wrap>
       {BOARD_CATEGORIES.map((category) => (
@@ -24,7 +26,7 @@ export function BoardChips({ value, onChange }: BoardChipsProps) {
           style={{
             flexGrow: 1,
             minWidth: '23%',
-            paddingHorizontal: spacing.xxs,
+            paddingHorizontal: isTextLarge ? spacing.sm : spacing.xxs,
           }}
         />
       ))}

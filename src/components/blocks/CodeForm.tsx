@@ -68,7 +68,7 @@ export function CodeForm({
         <Text color="secondaryText" align="center">
           {t('codeForm.sentTo')}
         </Text>
-        <Text variant="label" align="center">
+        <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
           {'phone' in contact ? formatPhone(contact.phone) : contact.email}
         </Text>
       </Column>

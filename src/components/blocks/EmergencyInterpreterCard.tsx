@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 
 import { CALL_BLOCK_MINUTES } from '@/src/api/bookings';
@@ -11,11 +11,13 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useOffers } from '@/src/hooks/useOffers';
+import { useIsSignedIn } from '@/src/store/sessionStore';
 
-/** The interpreter call of the Emergency screen. It needs a session, and also renders offline. */
+/** The interpreter call of the Emergency screen. Signed out, it leads to the sign-in. */
 export function EmergencyInterpreterCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
   const isOnline = useIsOnline();
   const minutesLeft = useOffers().data?.emergencyMinutesLeft;
   const isFree = (minutesLeft ?? 0) >= Math.min(...CALL_BLOCK_MINUTES);
@@ -40,14 +42,24 @@ export function EmergencyInterpreterCard() {
           </Text>
         </Column>
       </Row>
-      <Button
-        variant="brand"
-        label={t(isFree ? 'emergencyCall.callFree' : 'emergencyCall.call')}
-        disabled={!isOnline}
-        onPress={() =>
-          navigation.navigate('InterpreterNow', { isEmergency: true })
-        }
-      />
+      {isSignedIn ? (
+        <Button
+          variant="brand"
+          label={t(isFree ? 'emergencyCall.callFree' : 'emergencyCall.call')}
+          disabled={!isOnline}
+          onPress={() =>
+            navigation.navigate('InterpreterNow', { isEmergency: true })
+          }
+        />
+      ) : (
+        <Button
+          variant="outline"
+          label={t('emergencyCall.signIn')}
+          disabled={!isOnline}
+          // Left in the stack, Emergency would cover the name form that follows a first sign-in.
+          onPress={() => navigation.dispatch(StackActions.replace('SignIn'))}
+        />
+      )}
     </Card>
   );
 }

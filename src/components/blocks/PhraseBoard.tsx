@@ -84,6 +84,21 @@ export function PhraseBoard({
           onChange={(value) => useBoardsStore.setState({ category: value })}
         />
       )}
+      {!isSearching && category === 'custom' && (
+        <Row gap="xs" align="stretch">
+          <Button {...addAction} variant="outline" isCompact grow />
+          {phrases.length > 0 && (
+            <Button
+              label={t('boards.manage')}
+              icon={Pencil}
+              variant="neutral"
+              isCompact
+              grow
+              onPress={() => navigation.navigate('CustomPhrases')}
+            />
+          )}
+        </Row>
+      )}
       {phrases.length > 0 ? (
         <PhraseGrid
           phrases={phrases}
@@ -94,21 +109,8 @@ export function PhraseBoard({
         <EmptyState
           emoji={isSearching ? magnifyingGlass : speechBalloon}
           title={t(isSearching ? 'boards.noResults' : 'boards.empty')}
-          action={addAction}
+          action={isSearching ? addAction : undefined}
         />
-      )}
-      {!isSearching && category === 'custom' && phrases.length > 0 && (
-        <Row gap="xs" align="stretch">
-          <Button {...addAction} variant="outline" isCompact grow />
-          <Button
-            label={t('boards.manage')}
-            icon={Pencil}
-            variant="neutral"
-            isCompact
-            grow
-            onPress={() => navigation.navigate('CustomPhrases')}
-          />
-        </Row>
       )}
     </ScrollView>
   );

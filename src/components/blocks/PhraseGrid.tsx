@@ -4,12 +4,12 @@ import { Emoji } from '@/src/components/atoms/Emoji';
 import { Pressable } from '@/src/components/atoms/Pressable';
 import { Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useWording } from '@/src/hooks/useWording';
 import type { Phrase } from '@/src/locale/phrases';
 import { SYMBOLS } from '@/src/locale/phrases/symbols';
 import { createStyles, radii, spacing } from '@/src/theme';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.25;
 const MIN_LARGE_LABEL_WIDTH = 360;
 
 interface PhraseGridProps {
@@ -21,8 +21,8 @@ interface PhraseGridProps {
 export function PhraseGrid({ phrases, selectedId, onSelect }: PhraseGridProps) {
   const styles = useStyles();
   const { getUserWording } = useWording();
-  const { fontScale, width } = useWindowDimensions();
-  const cellWidth = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.33%';
+  const { width } = useWindowDimensions();
+  const cellWidth = useIsTextLarge() ? '50%' : '33.33%';
   return (
     <Row wrap align="stretch" style={styles.grid}>
       {phrases.map((phrase) => (

@@ -19,9 +19,8 @@ import { Notice } from '@/src/components/atoms/Notice';
 import { ConfirmSheet } from '@/src/components/blocks/ConfirmSheet';
 import { QueryState } from '@/src/components/blocks/QueryState';
 import { Screen } from '@/src/components/blocks/Screen';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useProfile, useRefreshAllQueries } from '@/src/hooks/useProfile';
 import { useProviderAccount } from '@/src/hooks/useProviderAccount';
-import { invalidateQueries } from '@/src/hooks/useRevalidation';
 import { hasUnsentData } from '@/src/store/offlineSync';
 import { signOut } from '@/src/store/sessionStore';
 
@@ -53,15 +52,11 @@ export function AccountScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
+  const refreshAllQueries = useRefreshAllQueries();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
-  function refreshAccount(): Promise<unknown> {
-    invalidateQueries('');
-    return profile.refresh();
-  }
-
   return (
-    <Screen title={t('account.title')} onRefresh={refreshAccount}>
+    <Screen title={t('account.title')} onRefresh={refreshAllQueries}>
       <QueryState query={profile}>
         {(user) => (
           <ProfileCard

@@ -11,6 +11,7 @@ import { Icon } from '@/src/components/atoms/Icon';
 import { Pressable } from '@/src/components/atoms/Pressable';
 import { Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useUnreadCount } from '@/src/hooks/useNotifications';
 import { createStyles, radii, spacing } from '@/src/theme';
 
@@ -33,13 +34,22 @@ export function ActivityTabs({ selectedTab, onSelect }: ActivityTabsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const unreadCount = useUnreadCount();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Row role={selectedTab && 'tablist'} gap="xs" align="stretch">
+    <Row
+      role={selectedTab && 'tablist'}
+      gap="xs"
+      align="stretch"
+      wrap={isTextLarge}
+    >
       {TABS.map(({ name, icon }) => {
         const isSelected = name === selectedTab;
         const count = name === 'Notifications' ? unreadCount : 0;
         return (
-          <View key={name} style={styles.cell}>
+          <View
+            key={name}
+            style={[styles.cell, isTextLarge && styles.wideCell]}
+          >
             <Pressable
               role={selectedTab ? 'tab' : 'button'}
               aria-selected={selectedTab && isSelected}
@@ -49,7 +59,11 @@ export function ActivityTabs({ selectedTab, onSelect }: ActivityTabsProps) {
                   : t(`activity.${name}`)
               }
               onPress={() => onSelect(name)}
-              style={[styles.tab, isSelected && styles.selected]}
+              style={[
+                styles.tab,
+                isTextLarge && styles.wideTab,
+                isSelected && styles.selected,
+              ]}
             >
               <Icon icon={icon} color={isSelected ? 'onBrand' : 'brand'} />
               <Text
@@ -58,6 +72,7 @@ export function ActivityTabs({ selectedTab, onSelect }: ActivityTabsProps) {
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.5}
               >
                 {t(`activity.${name}`)}
               </Text>
@@ -81,5 +96,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
+  wideCell: { flexBasis: '40%' },
+  wideTab: { flexDirection: 'row', justifyContent: 'center' },
   selected: { backgroundColor: colors.brand },
 }));

@@ -9,7 +9,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { object, string } from 'yup';
 
-import { type User, updateProfile } from '@/src/api/accounts';
+import {
+  MAX_PROFILE_TEXT_LENGTH,
+  type User,
+  updateProfile,
+} from '@/src/api/accounts';
 import { Avatar } from '@/src/components/atoms/Avatar';
 import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
@@ -27,8 +31,6 @@ import { showToast } from '@/src/store/toastStore';
 
 import { Menu, MenuRow } from './Menu';
 import { getCountryName } from './countries';
-
-const MAX_TEXT_LENGTH = 80;
 
 /** Opens from the profile card, so the profile is already loaded. */
 export function EditProfileScreen() {
@@ -88,14 +90,14 @@ function ProfileForm({ user }: { user: User }) {
         name="name"
         label={t('signUp.name')}
         autoComplete="name"
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_PROFILE_TEXT_LENGTH}
       />
       <FormTextField
         control={control}
         name="city"
         label={t('profile.city')}
         textContentType="addressCity"
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_PROFILE_TEXT_LENGTH}
       />
       <Menu>
         <MenuRow

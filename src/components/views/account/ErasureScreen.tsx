@@ -28,6 +28,7 @@ const DATA_ITEMS = [
   'personalSigns',
   'savedItems',
   'medicalCard',
+  'conversation',
 ] as const;
 
 const SCOPES = {

@@ -10,6 +10,7 @@ import { IconButton } from '@/src/components/atoms/IconButton';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { formatPhone } from '@/src/helpers/phone';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { getLanguage } from '@/src/locale/i18n';
 
 import { getCountryName } from './countries';
@@ -22,6 +23,7 @@ interface ProfileCardProps {
 export function ProfileCard({ user, onEdit }: ProfileCardProps) {
   const { t } = useTranslation();
   const country = getCountryName(user.countryCode, getLanguage());
+  const isTextLarge = useIsTextLarge();
   return (
     <Card
       tint="heroStart"
@@ -29,12 +31,22 @@ export function ProfileCard({ user, onEdit }: ProfileCardProps) {
     >
       <Gradient from="heroStart" to="heroEnd" />
       <Row gap="sm">
-        <Avatar name={user.name} size={64} />
+        {!isTextLarge && <Avatar name={user.name} size={64} />}
         <Column grow>
-          <Text variant="heading" color="onDark" numberOfLines={2}>
+          <Text
+            variant="heading"
+            color="onDark"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {user.name}
           </Text>
-          <Text variant="caption" color="onDark" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="onDark"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {user.phone ? formatPhone(user.phone) : user.email}
           </Text>
           <Text variant="caption" color="onDark">

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { accountRoutes } from '@/app/routes/account';
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -67,11 +68,6 @@ async function openRoute(name, params = undefined) {
   await act(async () => navigationRef.navigate(name, params));
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 function receiveEvent(name, payload) {
   return act(async () => api.sockets.at(-1).receiveEvent(name, payload));
 }
@@ -91,7 +87,7 @@ describe('notifications', () => {
   test('pressing one opens its subject and marks it read', async () => {
     await openRoute('Notifications');
 
-    await pressButton(/Your teacher sent feedback/);
+    await pressControl(/Your teacher sent feedback/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(LESSON_ROUTE);
     expect(
@@ -103,7 +99,7 @@ describe('notifications', () => {
     await openRoute('Notifications');
     await screen.findByRole('tab', { name: 'Notifications, 1 unread' });
 
-    await pressButton('Mark all as read');
+    await pressControl('Mark all as read');
 
     expect(
       await screen.findByRole('tab', { name: 'Notifications' }),
@@ -143,7 +139,7 @@ describe('notifications', () => {
     adapters.localNotifications.requestPermission.mockResolvedValue('denied');
     await openRoute('Notifications');
 
-    await pressButton('Turn on');
+    await pressControl('Turn on');
 
     expect(await screen.findByText('Open settings')).toBeVisible();
   });
@@ -154,7 +150,7 @@ describe('saved items', () => {
     addSavedItem();
     await openRoute('Saved');
 
-    await pressButton('Speak');
+    await pressControl('Speak');
 
     await waitFor(() =>
       expect(adapters.speech.utterances).toMatchObject([{ text: 'Thank you' }]),
@@ -165,7 +161,7 @@ describe('saved items', () => {
     addSavedItem({ kind: 'lesson', refId: 'lesson-1' });
     await openRoute('Saved');
 
-    await pressButton('Open lesson');
+    await pressControl('Open lesson');
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(LESSON_ROUTE);
   });
@@ -174,7 +170,7 @@ describe('saved items', () => {
     addSavedItem();
     await openRoute('Saved');
 
-    await pressButton('Remove');
+    await pressControl('Remove');
     await act(async () => fireEvent.press(screen.getByText('Remove')));
 
     expect(await screen.findByText('Nothing saved yet')).toBeVisible();
@@ -198,9 +194,9 @@ describe('profile', () => {
       createErrorResponse(503, 'service_unavailable'),
     );
     await openRoute('EditProfile');
-    fireEvent.changeText(screen.getByLabelText('City'), 'Sharjah');
+    typeText('City', 'Sharjah');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(/The service is down/)).toBeVisible();
     expect(screen.getByDisplayValue('Sharjah')).toBeVisible();
@@ -208,9 +204,9 @@ describe('profile', () => {
 
   test('a blank name is refused', async () => {
     await openRoute('EditProfile');
-    fireEvent.changeText(screen.getByLabelText('Name'), '  ');
+    typeText('Name', '  ');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('This field is required')).toBeVisible();
   });
@@ -233,8 +229,8 @@ describe('deletion', () => {
     await openRoute('Erasure', { scope: 'account' });
     api.isReachable = false;
 
-    await pressButton('Delete my account');
-    await pressButton('Yes, delete');
+    await pressControl('Delete my account');
+    await pressControl('Yes, delete');
 
     expect(await screen.findByText(/No connection/)).toBeVisible();
     expect(useSessionStore.getState().token).not.toBeNull();

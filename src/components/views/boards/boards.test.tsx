@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
 import { useBoardsStore } from '@/src/store/boardsStore';
 import { savePhrase, usePhrasesStore } from '@/src/store/phrasesStore';
@@ -20,16 +21,6 @@ function renderBoards() {
     CustomPhrases: CustomPhrasesScreen,
     PhraseEditor: PhraseEditorScreen,
   });
-}
-
-function pressControl(name, role = 'button') {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
-function typeText(label, text) {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
 }
 
 async function openOwnPhrases(...phrases) {
@@ -87,7 +78,7 @@ test('without an Arabic voice the text is shown full screen with a hint', async 
 test('a search without matches starts a new phrase with its text', async () => {
   await renderBoards();
   await pressControl('Search');
-  await typeText('Search all boards', 'Karak');
+  typeText('Search all boards', 'Karak');
 
   await pressControl('Add a phrase');
 
@@ -97,7 +88,7 @@ test('a search without matches starts a new phrase with its text', async () => {
 test('a blank phrase is refused beside its field', async () => {
   await renderBoards();
   await pressControl('New phrase');
-  await typeText('In English', '  ');
+  typeText('In English', '  ');
 
   await pressControl('Save');
 
@@ -108,7 +99,7 @@ test('a blank phrase is refused beside its field', async () => {
 test('unsaved input returns when the editor opens again', async () => {
   await renderBoards();
   await pressControl('New phrase');
-  await typeText('In English', 'Tea');
+  typeText('In English', 'Tea');
   await pressControl('Back');
 
   await pressControl('New phrase');
@@ -119,7 +110,7 @@ test('unsaved input returns when the editor opens again', async () => {
 test('a saved phrase leaves no draft', async () => {
   await renderBoards();
   await pressControl('New phrase');
-  await typeText('In English', 'Tea');
+  typeText('In English', 'Tea');
   await pressControl('Save');
 
   await pressControl('New phrase');
@@ -141,7 +132,7 @@ test('a phrase moves up', async () => {
 test('new Arabic text drops the vowelled form of the old text', async () => {
   await openOwnPhrases({ textAr: 'ماء', vowelledText: 'ماءٌ' });
   await pressControl('Edit: ماء');
-  await typeText('In Arabic', 'دواء');
+  typeText('In Arabic', 'دواء');
 
   await pressControl('Save');
 

@@ -12,9 +12,9 @@ import { Column, Row } from '@/src/components/atoms/Stack';
 import { EmergencyInterpreterCard } from '@/src/components/blocks/EmergencyInterpreterCard';
 import { Screen } from '@/src/components/blocks/Screen';
 import { formatPhone } from '@/src/helpers/phone';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { usePoliceSmsNumber } from '@/src/hooks/usePoliceSmsNumber';
 import { useMedicalDetails } from '@/src/store/medicalCardStore';
-import { useIsSignedIn } from '@/src/store/sessionStore';
 
 import { BystanderNumbers } from './BystanderNumbers';
 import { EmergencyTile } from './EmergencyTile';
@@ -26,28 +26,30 @@ import { useEmergencyActions } from './useEmergencyActions';
 export function EmergencyScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedIn = useIsSignedIn();
+  const isTextLarge = useIsTextLarge();
   const details = useMedicalDetails();
   const policeNumber = usePoliceSmsNumber();
   const actions = useEmergencyActions();
   const { locatingFor, composedSms, failedContact } = actions;
   const contactPhone = details?.contactPhone ?? null;
   const isLocatingForContact = locatingFor?.number === contactPhone;
+  const smsNotice = composedSms && (
+    <SmsNotice
+      sms={composedSms}
+      onShowText={() => actions.setFailedContact(composedSms)}
+    />
+  );
 
   return (
     <Screen
       title={t('emergency.title')}
       headerActions={
-        <Badge label={t('emergency.worksOffline')} tone="success" />
-      }
-      footer={
-        composedSms && (
-          <SmsNotice
-            sms={composedSms}
-            onShowText={() => actions.setFailedContact(composedSms)}
-          />
+        !isTextLarge && (
+          <Badge label={t('emergency.worksOffline')} tone="success" />
         )
       }
+      // In large text, a pinned notice would cover the actions.
+      footer={!isTextLarge && smsNotice}
     >
       <Column gap="xs">
         <Row gap="xs" align="stretch">
@@ -95,7 +97,8 @@ export function EmergencyScreen() {
           />
         </Row>
       </Column>
-      {isSignedIn && <EmergencyInterpreterCard />}
+      {isTextLarge && smsNotice}
+      <EmergencyInterpreterCard />
       {!!policeNumber && (
         <PoliceSmsCard
           number={policeNumber}

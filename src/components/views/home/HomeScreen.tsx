@@ -13,8 +13,7 @@ import { NotificationBell } from '@/src/components/blocks/NotificationBell';
 import { Screen } from '@/src/components/blocks/Screen';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useProfile } from '@/src/hooks/useProfile';
-import { invalidateQueries } from '@/src/hooks/useRevalidation';
+import { useProfile, useRefreshAllQueries } from '@/src/hooks/useProfile';
 import type { TranslationKey } from '@/src/locale/i18n';
 
 import { ServiceTiles, ShortcutTiles } from './HomeTiles';
@@ -31,22 +30,24 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
+  const refreshAllQueries = useRefreshAllQueries();
   const isOnline = useIsOnline();
   const hour = new Date(useCurrentTime(60_000)).getHours();
 
-  function refreshHome(): Promise<unknown> {
-    invalidateQueries('');
-    return profile.refresh();
-  }
-
   return (
-    <Screen onRefresh={refreshHome}>
+    <Screen onRefresh={refreshAllQueries}>
       <Row gap="xs">
         <Column grow>
           <Text variant="caption" color="secondaryText">
             {t(getGreetingKey(hour))}
           </Text>
-          <Text role="heading" variant="title" color="brand" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="title"
+            color="brand"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {profile.data?.name ?? t('common.appName')}
           </Text>
         </Column>

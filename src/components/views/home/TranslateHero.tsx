@@ -23,7 +23,7 @@ export function TranslateHero() {
       <Gradient from="heroStart" to="heroEnd" />
       <Column grow gap="sm" align="flex-start">
         <Column>
-          <Text variant="heading" color="onDark">
+          <Text variant="heading" color="onDark" maxFontSizeMultiplier={1.3}>
             {t('home.heroTitle')}
           </Text>
           <Text variant="caption" color="onDark">

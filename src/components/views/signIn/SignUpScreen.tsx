@@ -5,7 +5,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import sparkles from '@iconify-icons/fluent-emoji-flat/sparkles';
 import { object, string } from 'yup';
 
-import { updateProfile } from '@/src/api/accounts';
+import { MAX_PROFILE_TEXT_LENGTH, updateProfile } from '@/src/api/accounts';
 import { Button } from '@/src/components/atoms/Button';
 import { Text } from '@/src/components/atoms/Text';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
@@ -15,6 +15,7 @@ import { Illustration } from '@/src/components/blocks/Illustration';
 import { Screen } from '@/src/components/blocks/Screen';
 import { useAction } from '@/src/hooks/useAction';
 import { useProfile } from '@/src/hooks/useProfile';
+import { cancelSignUp } from '@/src/store/sessionStore';
 
 /** Asks a new user for the name that interpreters and teachers see. */
 export function SignUpScreen() {
@@ -36,11 +37,14 @@ export function SignUpScreen() {
     <Screen
       title={t('signUp.title')}
       footer={
-        <Button
-          label={t('signUp.submit')}
-          isLoading={submission.isPending}
-          onPress={() => submission.run()}
-        />
+        <>
+          <ErrorNotice error={submission.error} />
+          <Button
+            label={t('signUp.submit')}
+            isLoading={submission.isPending}
+            onPress={() => submission.run()}
+          />
+        </>
       }
     >
       <Illustration emoji={sparkles} />
@@ -52,10 +56,15 @@ export function SignUpScreen() {
         name="name"
         label={t('signUp.name')}
         autoComplete="name"
-        maxLength={80}
+        maxLength={MAX_PROFILE_TEXT_LENGTH}
       />
       <GrammaticalGenderSwitch />
-      <ErrorNotice error={submission.error} />
+      <Button
+        variant="link"
+        isCompact
+        label={t('signUp.cancel')}
+        onPress={cancelSignUp}
+      />
     </Screen>
   );
 }

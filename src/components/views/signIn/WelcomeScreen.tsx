@@ -20,13 +20,16 @@ import { useSessionStore } from '@/src/store/sessionStore';
 import { createStyles, radii, spacing } from '@/src/theme';
 
 const MIN_FULL_HERO_HEIGHT = 720;
+// The hero must fit above the buttons, whose text scales in full.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const hasExpiredSession = useSessionStore((state) => state.userId !== null);
-  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_HERO_HEIGHT;
   // Caches the number while there is a connection, ahead of an emergency without one.
   usePoliceSmsNumber();
 
@@ -70,7 +73,12 @@ export function WelcomeScreen() {
       }
     >
       <Row justify="space-between" gap="sm" wrap>
-        <Text role="heading" variant="title" color="brand">
+        <Text
+          role="heading"
+          variant="title"
+          color="brand"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {t('common.appName')}
         </Text>
         <LanguageSwitch />
@@ -82,10 +90,15 @@ export function WelcomeScreen() {
           <Logo size={isCompact ? 48 : 104} color="onDark" />
         </Column>
         <Column>
-          <Text variant="title" color="onDark" align="center">
+          <Text
+            variant="title"
+            color="onDark"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {t('welcome.title')}
           </Text>
-          <Text color="onDark" align="center">
+          <Text color="onDark" align="center" maxFontSizeMultiplier={1.5}>
             {t('welcome.subtitle')}
           </Text>
         </Column>
