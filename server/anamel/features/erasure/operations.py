@@ -4,8 +4,6 @@ import uuid
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
-
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.tasks import enqueue_task
@@ -52,7 +50,4 @@ def delete_account(user: User) -> Erasure:
 
 
 def find_data_deletion(user: User) -> DataDeletion | None:
-    """Return the last Delete data. The lock waits for a running one, and delays the next."""
-    statement = select(User.data_deleted_at).filter_by(id=user.id)
-    deleted_at = db.session.scalar(statement.with_for_update(read=True, key_share=True))
-    return DataDeletion(deleted_at) if deleted_at else None
+    return DataDeletion(user.data_deleted_at) if user.data_deleted_at else None

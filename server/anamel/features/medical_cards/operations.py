@@ -21,6 +21,8 @@ def save_medical_card(
 
     A deletion is compared by `edit_age_ms`, which does not depend on the phone's clock offset.
     """
+    # The lock waits for a running deletion, and delays the next one.
+    db.session.refresh(user, with_for_update={"read": True, "key_share": True})
     deletion = find_data_deletion(user)
     if deletion is None or edit_age_ms <= deletion.age_ms:
         values = {
