@@ -3,6 +3,14 @@ import { readFileSync } from 'node:fs';
 import { openAccountTab, pressRow, requestErasure } from './support/account';
 import { callApi, createEmail, readCode } from './support/accounts';
 import { expect, getButton, openApp, test } from './support/fixtures';
+import {
+  blockApi,
+  getTextbox,
+  openBoardsTab,
+  storeMedicalCard,
+  typeHearingTurn,
+} from './support/offline';
+import { signUp } from './support/signIn';
 import { runServerModule } from './support/stack';
 
 const ALLERGY = 'البنسلين';
@@ -19,19 +27,7 @@ async function openAppWithData(page, t, account) {
     kind: 'translation',
     text: TRANSLATION,
   });
-  await callApi(account, 'PUT', '/me/medical-card', {
-    updatedAtMs: 1,
-    details: {
-      fullName: '',
-      bloodType: 'O+',
-      allergies: [ALLERGY],
-      conditions: [],
-      medications: [],
-      contactName: '',
-      contactPhone: null,
-      smsTemplate: '',
-    },
-  });
+  await storeMedicalCard(account, { allergies: [ALLERGY] });
   await callApi(account, 'POST', '/phrases/sync', {
     deletedIds: [],
     phrases: [
@@ -54,17 +50,6 @@ async function openAppWithData(page, t, account) {
     await expect.poll(() => readPhoneStorage(page)).toContain(text);
   }
   await getButton(page, t('common.back')).click();
-}
-
-async function signUp(page, t, name) {
-  const email = createEmail();
-  await getButton(page, t('welcome.signIn')).click();
-  await page.getByRole('radio', { name: t('contactForm.emailOption') }).click();
-  await page.getByLabel(t('contactForm.email')).fill(email);
-  await getButton(page, t('contactForm.submit')).click();
-  await page.getByLabel(t('codeForm.label')).fill(await readCode(email));
-  await page.getByRole('textbox', { name: t('signUp.name') }).fill(name);
-  await getButton(page, t('signUp.submit')).click();
 }
 
 function getPrivateTextPattern({ user }) {
@@ -120,6 +105,43 @@ test('acceptance 12 Delete data empties the contributions list', async ({
   expect(await callApi(account, 'GET', '/me/medical-card')).toEqual({
     card: null,
   });
+});
+
+test('a phone that was offline during Delete data keeps only what was entered later', async ({
+  page,
+  t,
+  account,
+}) => {
+  await storeMedicalCard(account, { allergies: [ALLERGY] });
+  await openApp(page, account);
+  await expect.poll(() => readPhoneStorage(page)).toContain(ALLERGY);
+  const restoreApi = await blockApi(page);
+  await page.reload();
+  await openBoardsTab(page, t);
+  await getButton(page, 'دواء').click();
+  await getButton(page, t('boards.save')).click();
+  await page.reload();
+  await getButton(page, t('home.emergency')).click();
+  await getButton(page, t('emergency.medicalCard')).click();
+  await getButton(page, t('common.edit')).click();
+  await getTextbox(page, t('medicalCard.medications')).fill('وارفارين');
+  await expect.poll(() => readPhoneStorage(page)).toContain('وارفارين');
+  await page.reload();
+  await getButton(page, t('home.conversation')).click();
+  await typeHearingTurn(page, t, 'قبل الحذف');
+  await callApi(account, 'DELETE', '/me/data');
+  await typeHearingTurn(page, t, 'بعد الحذف');
+
+  await restoreApi();
+  await page.reload();
+
+  await expect(page.getByText(t('erasure.data.done'))).toBeVisible();
+  const storage = await readPhoneStorage(page);
+  expect(storage).not.toMatch(
+    new RegExp(`${ALLERGY}|${PHRASE}|وارفارين|قبل الحذف`),
+  );
+  expect(storage).toContain('بعد الحذف');
+  expect((await callApi(account, 'GET', '/saved-items')).items).toEqual([]);
 });
 
 test('a profile with a searched country and a new email is saved', async ({
@@ -214,7 +236,7 @@ for (const [condition, endSession] of Object.entries({
     await openAppWithData(page, t, account);
     await endSession(page, t, account);
 
-    await signUp(page, t, 'سارة');
+    await signUp(page, t);
     await openAccountTab(page, t);
     await getButton(page, t('activity.Saved')).click();
 

@@ -1,4 +1,4 @@
-import { callApi, createEmail, readCode } from './support/accounts';
+import { callApi } from './support/accounts';
 import { confirmAction, openConsole } from './support/console';
 import { expect, getButton, openApp, test } from './support/fixtures';
 import {
@@ -10,7 +10,9 @@ import {
   openBoardsTab,
   selectBoard,
   storeMedicalCard,
+  typeHearingTurn,
 } from './support/offline';
+import { signUp } from './support/signIn';
 
 const PHRASE = 'أحتاج ماء';
 // No network routes this short code, and the fake composer sends nothing.
@@ -91,9 +93,7 @@ test('signed out with the server unreachable, Boards, Conversation and Emergency
 
   await test.step('Conversation', async () => {
     await getButton(page, t('home.conversation')).click();
-    await getButton(page, t('conversation.type')).click();
-    await getTextbox(page, t('conversation.message')).fill('هل تتألم؟');
-    await getButton(page, t('conversation.send')).click();
+    await typeHearingTurn(page, t, 'هل تتألم؟');
     await getButton(page, t('conversation.board')).click();
     await getButton(page, 'نعم').click();
     for (const side of ['deaf', 'hearing']) {
@@ -151,19 +151,12 @@ test('a phrase entered signed out syncs only after the user adopts it', async ({
   page,
   t,
 }) => {
-  const email = createEmail();
   await openApp(page, null);
   await getButton(page, t('home.boards')).click();
   await selectBoard(page, t, 'custom');
   await addPhrase(page, t, PHRASE);
   await getButton(page, t('common.back')).click();
-  await getButton(page, t('welcome.signIn')).click();
-  await page.getByRole('radio', { name: t('contactForm.emailOption') }).click();
-  await page.getByLabel(t('contactForm.email')).fill(email);
-  await getButton(page, t('contactForm.submit')).click();
-  await page.getByLabel(t('codeForm.label')).fill(await readCode(email));
-  await getTextbox(page, t('signUp.name')).fill('سارة');
-  await getButton(page, t('signUp.submit')).click();
+  await signUp(page, t);
   await getButton(page, t('adoption.adopt')).waitFor();
   const account = await page.evaluate(
     () => JSON.parse(localStorage.getItem('secure.session')).state,
@@ -187,7 +180,7 @@ test("the account's medical card stays on the phone after a 401", async ({
 
   await callApi(account, 'POST', '/auth/sign-out');
 
-  await expect(page.getByText(t('emergencyCall.title'))).toBeHidden();
+  await expect(getButton(page, t('emergencyCall.signIn'))).toBeVisible();
   await getButton(page, t('common.back')).click();
   await expect(page.getByText(t('errors.unauthorized'))).toBeVisible();
   await page.reload();
@@ -217,4 +210,24 @@ test('the police number that the admin set is usable with the server unreachable
   await pollComposedMessages(page).toEqual([
     { recipient: POLICE_NUMBER, text: t('emergency.template.masculine') },
   ]);
+});
+
+test('a turn that is taller than the half shows its start', async ({
+  page,
+  t,
+}) => {
+  await openApp(page, null);
+  await getButton(page, t('home.conversation')).click();
+  await typeHearingTurn(page, t, 'صباح الخير');
+
+  await typeHearingTurn(page, t, 'خذي حبة واحدة بعد الفطور. '.repeat(20));
+
+  const transcript = page.getByTestId('transcript-deaf');
+  const turn = transcript.getByText('خذي حبة');
+  await expect
+    .poll(
+      async () =>
+        (await turn.boundingBox()).y - (await transcript.boundingBox()).y,
+    )
+    .toBeCloseTo(0, -2);
 });

@@ -1,12 +1,6 @@
-import { callApi, createEmail, readCode } from './support/accounts';
+import { callApi, createEmail } from './support/accounts';
 import { expect, getButton, openApp, test } from './support/fixtures';
-
-async function completeSignUp(page, t, recipient) {
-  await getButton(page, t('contactForm.submit')).click();
-  await page.getByLabel(t('codeForm.label')).fill(await readCode(recipient));
-  await page.getByRole('textbox', { name: t('signUp.name') }).fill('سارة');
-  await getButton(page, t('signUp.submit')).click();
-}
+import { completeSignUp, openEmailForm } from './support/signIn';
 
 test('a new user signs up with an emailed code and lands on Home', async ({
   page,
@@ -14,8 +8,7 @@ test('a new user signs up with an emailed code and lands on Home', async ({
 }) => {
   const email = createEmail();
   await openApp(page, null);
-  await getButton(page, t('welcome.signIn')).click();
-  await page.getByRole('radio', { name: t('contactForm.emailOption') }).click();
+  await openEmailForm(page, t);
   await page
     .getByLabel(t('contactForm.email'))
     .fill(` ${email.toUpperCase()} `);

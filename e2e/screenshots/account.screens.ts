@@ -1,7 +1,7 @@
 import { openAccountTab, pressRow } from '../support/account';
-import { callApi } from '../support/accounts';
+import { callApi, createEmail } from '../support/accounts';
 import { getButton, openApp, test } from '../support/fixtures';
-import { runServerModule } from '../support/stack';
+import { runServerModule, urls } from '../support/stack';
 
 function goBack(page, t) {
   return getButton(page, t('common.back')).last().click();
@@ -29,6 +29,21 @@ test('account, profile and deletion', async ({
   await pressRow(page, t, 'contactForm.phone');
   await captureScreen('change-phone');
   await goBack(page, t);
+  await pressRow(page, t, 'contactForm.email');
+  await page
+    .getByRole('textbox', { name: t('contactForm.email') })
+    .fill(createEmail());
+  await getButton(page, t('contactForm.submit')).click();
+  await page.getByLabel(t('codeForm.label')).waitFor();
+  await captureScreen('change-email-code');
+  await goBack(page, t);
+  await page.getByRole('textbox', { name: t('signUp.name') }).fill(' ');
+  await getButton(page, t('common.save')).click();
+  await page.getByText(t('common.required')).waitFor();
+  await captureScreen('profile-invalid');
+  await page
+    .getByRole('textbox', { name: t('signUp.name') })
+    .fill(account.user.name);
   await goBack(page, t);
 
   await getButton(page, t('privacy.title')).scrollIntoViewIfNeeded();
@@ -45,6 +60,18 @@ test('account, profile and deletion', async ({
   }
   await getButton(page, t('account.signOut')).click();
   await captureScreen('sign-out');
+  await goBack(page, t);
+
+  await getButton(page, t('erasure.account.title')).click();
+  await page.context().setOffline(true);
+  await page.getByText(t('erasure.offline')).waitFor();
+  await captureScreen('delete-account-offline');
+  await page.context().setOffline(false);
+  await getButton(page, t('erasure.account.submit')).click();
+  await captureScreen('delete-account-confirm');
+  await getButton(page, t('erasure.confirm')).click();
+  await getButton(page, t('welcome.signIn')).waitFor();
+  await captureScreen('delete-account-done');
 });
 
 test('notifications and saved items', async ({
@@ -60,7 +87,21 @@ test('notifications and saved items', async ({
   await page.evaluate(
     () => (window.fakeLocalNotifications.permission = 'denied'),
   );
+  const savedItemsUrl = `${urls.api}/saved-items*`;
+  const heldRequest = Promise.withResolvers();
+  await page.route(savedItemsUrl, async (route) => {
+    await heldRequest.promise;
+    await route.abort();
+  });
   await getButton(page, t('activity.Saved')).click();
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await captureScreen('saved-loading');
+  heldRequest.resolve(undefined);
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen('saved-error');
+  await page.unroute(savedItemsUrl);
+  await selectTab('activity.Notifications');
+  await selectTab('activity.Saved');
   await page.getByText(t('saved.emptyTitle')).waitFor();
   await captureScreen('saved-empty');
   await selectTab('activity.Notifications');
@@ -81,6 +122,9 @@ test('notifications and saved items', async ({
   await getButton(page, t('saved.speak')).first().click();
   await page.getByText(t('speech.finished')).waitFor();
   await captureScreen('saved');
+  await getButton(page, t('saved.remove')).first().click();
+  await captureScreen('saved-remove');
+  await goBack(page, t);
 
   runServerModule('dev.send_notifications', account.user.id);
   await selectTab('activity.Notifications');
@@ -95,4 +139,6 @@ test('notifications and saved items', async ({
   await page.context().setOffline(true);
   await page.getByText(t('common.readOnly')).last().waitFor();
   await captureScreen('notifications-offline');
+  await goBack(page, t);
+  await captureScreen('account-offline');
 });

@@ -6,6 +6,7 @@ import {
   openBoardsTab,
   selectBoard,
   storeMedicalCard,
+  typeHearingTurn,
 } from '../support/offline';
 import { createSegment, interceptStream } from '../support/signing';
 import { urls } from '../support/stack';
@@ -17,6 +18,8 @@ const TEXTS = {
     search: 'الم',
     greeting: 'السلام عليكم',
     question: 'أين تشعرين بالألم؟',
+    instructions:
+      'خذي حبة واحدة بعد الفطور وحبة بعد العشاء لمدة خمسة أيام. لا تأخذيها على معدة فارغة، واشربي ماء كثيراً. إذا ارتفعت حرارتك أو ظهر طفح على جلدك فتوقفي عن الدواء وارجعي إلى العيادة فوراً.',
   },
   en: {
     water: 'Water',
@@ -24,6 +27,8 @@ const TEXTS = {
     search: 'pain',
     greeting: 'Hello',
     question: 'Where does it hurt?',
+    instructions:
+      'Take one tablet after breakfast and one after dinner for five days. Never take it on an empty stomach, and drink plenty of water. If you get a fever or a rash, stop and come back to the clinic at once.',
   },
 };
 
@@ -58,6 +63,8 @@ test('boards', async ({ page, t, language, account, captureScreen }) => {
   await getButton(page, t('common.search')).click();
   await getTextbox(page, t('boards.search')).fill(texts.search);
   await captureScreen('boards-search');
+  await getTextbox(page, t('boards.search')).fill('xyz');
+  await captureScreen('boards-search-empty');
   await getButton(page, t('boards.closeSearch')).click();
 
   await selectBoard(page, t, 'custom');
@@ -85,6 +92,12 @@ test('boards', async ({ page, t, language, account, captureScreen }) => {
   await getButton(page, t('boards.manage')).click();
   await page.getByText(t('sync.synced')).waitFor();
   await captureScreen('custom-phrases');
+
+  await getButton(
+    page,
+    t('customPhrases.delete', { text: 'ماء بارد من فضلك' }),
+  ).click();
+  await captureScreen('custom-phrases-delete');
 });
 
 test('conversation', async ({ page, t, language, account, captureScreen }) => {
@@ -134,6 +147,12 @@ test('conversation', async ({ page, t, language, account, captureScreen }) => {
   await page.context().setOffline(true);
   await page.getByText(t('conversation.offline')).waitFor();
   await captureScreen('conversation-offline');
+
+  await typeHearingTurn(page, t, texts.instructions);
+  await captureScreen('conversation-long-turn');
+
+  await getButton(page, t('conversation.clear')).click();
+  await captureScreen('conversation-clear');
 });
 
 test('emergency signed out', async ({
@@ -144,8 +163,6 @@ test('emergency signed out', async ({
   captureScreen,
 }) => {
   await openApp(page, null, language);
-  await getButton(page, t('home.emergency')).waitFor();
-  await captureScreen('welcome');
   await getButton(page, t('home.emergency')).click();
   await captureScreen('emergency-signed-out');
 
@@ -180,7 +197,7 @@ test('emergency signed out', async ({
     { token: account.token, userId: account.user.id },
   );
   await page.reload();
-  await page.getByText(t('adoption.replacesCard')).waitFor();
+  await page.getByText(t('adoption.mergesCard')).waitFor();
   await captureScreen('adoption');
 });
 
@@ -206,4 +223,15 @@ test('emergency', async ({ page, t, language, account, captureScreen }) => {
 
   await getButton(page, t('emergency.medicalCard')).click();
   await captureScreen('medical-card');
+
+  await getButton(page, t('common.edit')).click();
+  await page.getByRole('checkbox').last().click();
+  await getButton(page, t('common.back')).click();
+  await page.getByText(t('medicalCard.unsavedChanges')).waitFor();
+  await captureScreen('medical-card-draft');
+  await getButton(page, t('common.back')).click();
+
+  await page.context().setOffline(true);
+  await page.getByText(t('emergencyCall.offline')).waitFor();
+  await captureScreen('emergency-offline');
 });

@@ -1,5 +1,6 @@
-import { createEmail, readCode } from '../support/accounts';
+import { callApi, createEmail, readCode } from '../support/accounts';
 import { getButton, openApp, test } from '../support/fixtures';
+import { blockApi } from '../support/offline';
 
 test('welcome, sign-in and sign-up', async ({
   page,
@@ -37,6 +38,19 @@ test('welcome, sign-in and sign-up', async ({
   await captureScreen('sign-up');
 });
 
+test('sign-in without the server', async ({
+  page,
+  t,
+  language,
+  captureScreen,
+}) => {
+  await blockApi(page);
+  await openApp(page, null, language);
+  await getButton(page, t('welcome.signIn')).click();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen('sign-in-error');
+});
+
 test('home', async ({ page, t, language, account, captureScreen }) => {
   await openApp(page, account, language);
   await page.getByRole('heading', { name: account.user.name }).waitFor();
@@ -45,4 +59,9 @@ test('home', async ({ page, t, language, account, captureScreen }) => {
   await page.context().setOffline(true);
   await page.getByText(t('home.offline')).waitFor();
   await captureScreen('home-offline');
+
+  await callApi(account, 'POST', '/auth/sign-out');
+  await page.context().setOffline(false);
+  await page.getByText(t('errors.unauthorized')).waitFor();
+  await captureScreen('welcome-expired');
 });

@@ -2,7 +2,7 @@ import { callApi } from './accounts';
 import { getButton } from './fixtures';
 import { urls } from './stack';
 
-export const MEDICAL_DETAILS = {
+const MEDICAL_DETAILS = {
   fullName: 'مريم الكعبي',
   bloodType: 'O+',
   allergies: ['البنسلين'],
@@ -64,4 +64,11 @@ export async function addPhrase(page, t, text) {
   await getTextbox(page, t('phraseEditor.textAr')).fill(text);
   await getButton(page, t('common.save')).click();
   await getButton(page, text).waitFor();
+}
+
+/** Types and sends the hearing person's turn in the open Conversation. */
+export async function typeHearingTurn(page, t, text) {
+  await getButton(page, t('conversation.type')).click();
+  await getTextbox(page, t('conversation.message')).fill(text);
+  await getButton(page, t('conversation.send')).click();
 }
