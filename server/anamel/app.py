@@ -7,7 +7,6 @@ from flask import Flask, Request, Response
 from flask.sessions import SessionInterface
 from flask_smorest import Api
 from gevent.monkey import is_module_patched
-from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -19,7 +18,7 @@ from anamel.core.discovery import import_feature_modules
 from anamel.core.errors import ErrorSchema, register_error_handlers
 from anamel.core.extensions import jwt, limiter, migrate, socketio
 from anamel.core.rate_limits import register_request_limit
-from anamel.core.redis_options import REDIS_OPTIONS
+from anamel.core.redis_client import REDIS_OPTIONS, create_redis
 from anamel.core.request_log import register_request_log
 from anamel.core.socket_queue import SocketQueue
 from anamel.core.tasks import create_celery
@@ -54,11 +53,7 @@ def init_services(app: Flask, config: Config, integrations: Integrations) -> Non
     )
     app.extensions["config"] = config
     app.extensions["integrations"] = integrations
-    # The default pool raises when it is exhausted, as when every socket reconnects at once.
-    redis_pool = BlockingConnectionPool.from_url(
-        config.redis_url, max_connections=100, timeout=5, decode_responses=True, **REDIS_OPTIONS
-    )
-    app.extensions["redis"] = Redis(connection_pool=redis_pool)
+    app.extensions["redis"] = create_redis(config.redis_url)
     app.extensions["celery"] = create_celery(app, config)
 
     for module_name in ("models", "tasks", "events"):

@@ -11,6 +11,8 @@ from marshmallow import RAISE, Schema, ValidationError, fields, validate
 from anamel.core.text import normalize_digits, remove_invisible_characters
 
 DEFAULT_COUNTRY_CODE = "AE"
+# The largest integer that JavaScript represents exactly.
+MAX_SAFE_INTEGER = 2**53 - 1
 
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 

@@ -7,7 +7,7 @@ from celery import Celery, Task
 from flask import Flask
 
 from anamel.core.config import Config
-from anamel.core.redis_options import REDIS_OPTIONS
+from anamel.core.redis_client import REDIS_OPTIONS, skip_redis_after_timeout
 from anamel.core.transactions import run_after_commit
 
 DEFAULT_QUEUE = "default"
@@ -30,7 +30,12 @@ def schedule_periodic_task(task: "Task[Any, Any]", interval: timedelta) -> None:
 def enqueue_task(task: "Task[Any, Any]", *arguments: object, eta: datetime | None = None) -> None:
     """Send `task` after the commit. It is lost if Redis or the worker that holds it dies."""
     options: dict[str, Any] = {"eta": eta}
-    run_after_commit(lambda: task.apply_async(arguments, **options))
+
+    def publish_task() -> None:
+        with skip_redis_after_timeout():
+            task.apply_async(arguments, **options)
+
+    run_after_commit(publish_task)
 
 
 def create_celery(app: Flask, config: Config) -> "Celery[Any]":
