@@ -1,5 +1,6 @@
 """A deployment of real processes, and a phone that talks to it."""
 
+import signal
 from collections import defaultdict
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
@@ -11,6 +12,7 @@ from celery import Celery
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
+from anamel.core.extensions import get_redis
 from tests.faults.relay import DatabaseRelay
 from tests.payments.support import get_gateway, open_sheet
 from tests.support.clients import refresh_test_session
@@ -30,7 +32,10 @@ _API = (
     "gunicorn --config python:anamel.gunicorn_config --worker-class gevent "
     f"--bind 127.0.0.1:{{port}} {_MODULE}:app"
 )
-_WORKER = f"celery --app {_MODULE}:celery worker --pool threads --concurrency 4 --without-mingle"
+_WORKER = (
+    f"celery --app {_MODULE}:celery worker --queues default,video --pool threads --concurrency 4 "
+    "--without-mingle"
+)
 _BEAT = f"celery --app {_MODULE}:celery beat --scheduler celery.beat:Scheduler"
 
 
@@ -67,10 +72,29 @@ class Cluster:
             process.kill()
         self.database.stop()
 
+    @contextmanager
+    def freeze_redis(self):
+        """Redis accepts connections and answers nothing, as when its host is overloaded."""
+        self.redis.send_signal(signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            self.redis.send_signal(signal.SIGCONT)
+
     def send_periodic_task(self, task):
         """Send `task` now, instead of waiting out beat's interval."""
         with Celery(broker=self.redis.url, set_as_current=False) as celery:
             celery.send_task(task.name, queue="default")
+
+    @contextmanager
+    def kill_worker_before_commit(self, task):
+        """The block enqueues `task`. The worker is killed just before it commits, and restarted."""
+        get_redis().set("pause-task", task.name)
+        yield
+        wait_until(lambda: get_redis().exists("task-paused"))
+        self.worker.kill()
+        get_redis().delete("pause-task")
+        self.start()
 
     @contextmanager
     def block_payment_confirmation(self, phone, booking):
@@ -152,7 +176,7 @@ def wait_for_rows(condition):
     wait_until(evaluate_condition)
 
 
-def move_to_past(row, attribute_name):
+def move_to_past(row, attribute_name, age=timedelta(seconds=1)):
     """Make a time overdue without scheduling a task, so that only a periodic task can act on it."""
-    setattr(row, attribute_name, get_current_time() - timedelta(seconds=1))
+    setattr(row, attribute_name, get_current_time() - age)
     db.session.commit()

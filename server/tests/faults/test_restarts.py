@@ -1,6 +1,6 @@
 """Each test stops a real process in the middle of a flow. No money or booking may be lost."""
 
-import signal
+import time
 import uuid
 
 import pytest
@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from anamel.core.database import db
 from anamel.core.extensions import get_redis
+from anamel.core.redis_client import REDIS_OPTIONS
 from anamel.features.payments.models import Refund
 from anamel.features.payments.tasks import recover_payments
 from tests.bookings.support import create_paid_booking, create_unpaid_booking
@@ -146,15 +147,23 @@ def test_call_ended_while_redis_is_down_is_refunded_later(cluster, call, caller,
 
 def test_unresponsive_redis_fails_only_the_requests_that_need_it(cluster, caller):
     body = {"email": "new@example.com", "language": "en"}
-    cluster.redis.send_signal(signal.SIGSTOP)
-    try:
+    with cluster.freeze_redis():
         profile = caller.get("/me")
         code_request = caller.post("/auth/request-code", json=body)
-    finally:
-        cluster.redis.send_signal(signal.SIGCONT)
 
     assert (profile.status_code, code_request.status_code) == (200, 503)
     assert caller.post("/auth/request-code", json=body).status_code == 202
+
+
+def test_unresponsive_redis_delays_hanging_up_by_one_timeout(cluster, call, caller):
+    with cluster.freeze_redis():
+        start_time = time.monotonic()
+        acknowledgement = caller.emit("call:end", bookingId=str(call.id))
+        elapsed_seconds = time.monotonic() - start_time
+
+    assert acknowledgement["data"]["endReason"] == "user_ended"
+    # Ending a call has at least six side effects.
+    assert elapsed_seconds < 4 * REDIS_OPTIONS["socket_timeout"]
 
 
 def test_database_lost_mid_payment_charges_once(cluster, caller, interpreter, provider):

@@ -6,6 +6,7 @@ A code is bound to a `purpose`, such as "sign-in", and is valid for no other.
 import hmac
 import math
 import secrets
+import uuid
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from http import HTTPStatus
@@ -14,12 +15,13 @@ from typing import Any, Literal
 from sqlalchemy import Select, select
 
 from anamel.core.clock import get_current_time
-from anamel.core.crypto import compute_keyed_hash, encrypt_text
+from anamel.core.crypto import compute_keyed_hash
 from anamel.core.database import db
 from anamel.core.errors import ApiError
 from anamel.core.extensions import get_redis
 from anamel.core.tasks import enqueue_task
 from anamel.core.transactions import acquire_transaction_lock, commit
+from anamel.features.accounts.code_delivery import CodeMessage, add_delivery
 from anamel.features.accounts.models import Language, VerificationCode
 from anamel.features.accounts.tasks import send_code
 from anamel.integrations.registry import get_integrations
@@ -80,19 +82,18 @@ def issue_code(contact: Contact, purpose: str, language: Language) -> None:
             details={"retryAfterSeconds": delay_seconds},
         )
 
-    # Nothing recovers a lost delivery, so the request fails with 503 while the broker is down.
+    # While the broker is down, a 503 is better than a code that the user waits for in vain.
     get_redis().ping()
     code = f"{secrets.randbelow(1_000_000):06d}"
-    db.session.add(
-        VerificationCode(
-            destination_hash=destination_hash,
-            code_hash=compute_keyed_hash(f"code:{purpose}:{contact.address}", code),
-            expires_at=now + CODE_LIFETIME,
-        )
+    row = VerificationCode(
+        id=uuid.uuid4(),
+        destination_hash=destination_hash,
+        code_hash=compute_keyed_hash(f"code:{purpose}:{contact.address}", code),
+        expires_at=now + CODE_LIFETIME,
     )
-    enqueue_task(
-        send_code, contact.kind, encrypt_text(contact.address), encrypt_text(code), language
-    )
+    db.session.add(row)
+    add_delivery(row, CodeMessage(contact.kind, contact.address, code, language))
+    enqueue_task(send_code, str(row.id))
 
 
 def consume_code(contact: Contact, purpose: str, code: str) -> None:

@@ -3,9 +3,9 @@ from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import Computed, ForeignKey, Index, false, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from anamel.core.database import Entity
+from anamel.core.database import Base, Entity
 from anamel.core.schemas import DEFAULT_COUNTRY_CODE
 
 # `normalize_search_text` of a Latin or Arabic name, then the email and the phone, a line each.
@@ -81,3 +81,17 @@ class VerificationCode(Entity):
     expires_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     is_used: Mapped[bool] = mapped_column(default=False)
+
+
+class CodeDelivery(Base):
+    """A code that has not been sent yet. The row is deleted once it is, usually within a second."""
+
+    __tablename__ = "code_deliveries"
+
+    code_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("verification_codes.id", ondelete="CASCADE"), primary_key=True
+    )
+    encrypted_message: Mapped[str]
+    failure_count: Mapped[int] = mapped_column(default=0)
+
+    code: Mapped[VerificationCode] = relationship()
