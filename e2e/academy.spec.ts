@@ -1,6 +1,7 @@
 import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 import {
   answerQuiz,
+  buyCourse,
   createCourse,
   createTeacher,
   enrollLearner,
@@ -14,7 +15,7 @@ import {
 } from './support/academy';
 import { callApi, createAccount } from './support/accounts';
 import { expect, getButton, test } from './support/fixtures';
-import { payThroughApi, payWithCard } from './support/payments';
+import { payWithCard } from './support/payments';
 
 const QUESTIONS = [
   { prompt: 'السؤال الأول', options: ['أب', 'أم'] },
@@ -162,10 +163,7 @@ test('a teacher builds and publishes a course', async ({
     quizzes: [{ title: 'اختبار التحية', position: 1 }],
   });
 
-  await payThroughApi(
-    account,
-    await callApi(account, 'POST', `/courses/${id}/purchase`, { price: 4950 }),
-  );
+  await buyCourse(account, { id, price: 4950 });
   const learnerPage = await browser.newPage();
   await openCourse(learnerPage, t, account, { title });
   await getRow(learnerPage, 'اختبار التحية').click();

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { callApi } from './accounts';
 import { expect, getButton, openApp } from './fixtures';
+import { payThroughApi } from './payments';
 import { createProvider } from './providers';
 import { runServerModule } from './stack';
 
@@ -77,6 +78,31 @@ export async function createCourse(
 
 export function enrollLearner(account, course) {
   return callApi(account, 'POST', `/courses/${course.id}/enrollment`);
+}
+
+export async function buyCourse(account, { id, price }) {
+  await payThroughApi(
+    account,
+    await callApi(account, 'POST', `/courses/${id}/purchase`, { price }),
+  );
+}
+
+export async function submitSign(account, lesson) {
+  return callApi(account, 'POST', '/submissions', {
+    lessonId: lesson.id,
+    videoId: await uploadVideo(account, 'submission'),
+  });
+}
+
+/** Keeps `course` out of the list that the next variant captures. */
+export function unpublishCourse(teacher, course) {
+  return callApi(teacher, 'PUT', `/teacher/courses/${course.id}/publication`, {
+    published: false,
+  });
+}
+
+export function goBack(page, t) {
+  return getButton(page, t('common.back')).click();
 }
 
 /** Screens under the current one stay in the page, hidden. */
