@@ -1,10 +1,10 @@
 import {
-  chooseClip,
   createHandlessClip,
-  getConsentBox,
   openContribute,
+  openContributeRow,
   openRow,
   replaceCampaigns,
+  submitClip,
 } from './support/contribute';
 import { expect, getButton, openApp, test } from './support/fixtures';
 
@@ -34,10 +34,8 @@ test('a clip without hands is refused with the reason, and the camera reopens', 
   await openApp(page, account);
   await openContribute(page, t);
   await getButton(page, t('contribute.record')).click();
-  await chooseClip(page, t, createHandlessClip(testInfo.outputPath('a.mp4')));
-  await getConsentBox(page, t).click();
 
-  await getButton(page, t('contributionRecorder.submit')).click();
+  await submitClip(page, t, createHandlessClip(testInfo.outputPath('a.mp4')));
 
   await expect(page.getByText(t('clipRefusal.no_hands'))).toBeVisible({
     timeout: 45_000,
@@ -51,8 +49,7 @@ test('a sign found in the dictionary plays as a moving figure', async ({
   t,
 }) => {
   await openApp(page, account);
-  await openContribute(page, t);
-  await openRow(page, t('dictionary.title'));
+  await openContributeRow(page, t, 'dictionary.title');
   await page.getByLabel(t('signSearch.label')).fill('شكرا');
   await openRow(page, 'شكراً');
   const figure = page.getByRole('img', {

@@ -8,10 +8,10 @@ import { ROOT_DIRECTORY } from '../dev/scripts/environment';
 import { confirmAction, openConsole } from './support/console';
 import {
   addTake,
-  chooseClip,
-  getConsentBox,
   openContribute,
+  openContributeRow,
   openRow,
+  submitClip,
 } from './support/contribute';
 import { expect, getButton, openApp, test } from './support/fixtures';
 import { DATASET_DIRECTORY, setUpCameraFile } from './support/signing';
@@ -83,9 +83,7 @@ test('an unknown sign is contributed, accepted, recognised, deleted and unknown 
   await getButton(page, t('signPicker.title')).click();
   await page.getByLabel(t('signSearch.label')).fill('صباح');
   await openRow(page.getByRole('dialog'), SIGN.text);
-  await chooseClip(page, t, TEACHING_CLIP);
-  await getConsentBox(page, t).click();
-  await getButton(page, t('contributionRecorder.submit')).click();
+  await submitClip(page, t, TEACHING_CLIP);
   await expect(page.getByText(t('contributionRecorder.sentTitle'))).toBeVisible(
     WITHIN_A_MINUTE,
   );
@@ -116,8 +114,7 @@ test('a personal sign is recognised for its owner', async ({
   t,
 }) => {
   await openApp(page, account);
-  await openContribute(page, t);
-  await openRow(page, t('personalSigns.title'));
+  await openContributeRow(page, t, 'personalSigns.title');
   await getButton(page, t('personalSigns.add')).click();
   await page.getByLabel(t('personalSigns.text')).fill('سارة');
   await addTake(page, t, 1, TEACHING_CLIP);

@@ -1,4 +1,5 @@
 import { callApi } from './support/accounts';
+import { openContribute } from './support/contribute';
 import { expect, getButton, openApp, test } from './support/fixtures';
 import { createSegment, interceptStream } from './support/signing';
 import {
@@ -65,7 +66,32 @@ test('a lost connection stops the translation and keeps the text', async ({
   await expect(getTranscript(page, t)).toHaveText('صداع');
 });
 
-test('leaving Translate releases the camera', async ({ page, account, t }) => {
+test('a stream server that drops its socket is rejoined with the text kept', async ({
+  page,
+  account,
+  t,
+}) => {
+  const stream = await interceptStream(page);
+  await openApp(page, account);
+  await openTranslateTab(page, t);
+  await startTranslation(page, t);
+  await stream.sendSegment(createSegment('صداع'));
+  await expect(getTranscript(page, t)).toHaveText('صداع');
+
+  await stream.dropSocket();
+  await stream.sendSegment(createSegment('دواء'));
+
+  await expect(getTranscript(page, t).getByRole('button')).toHaveText([
+    'صداع',
+    'دواء',
+  ]);
+});
+
+test('Translate, Home, then Contribute has at most one camera open', async ({
+  page,
+  account,
+  t,
+}) => {
   await page.addInitScript(() => {
     const { mediaDevices } = navigator;
     const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
@@ -88,4 +114,10 @@ test('leaving Translate releases the camera', async ({ page, account, t }) => {
   await page.getByRole('tab', { name: t('tabs.home') }).click();
 
   await expect.poll(countOpenCameras).toBe(0);
+
+  await openContribute(page, t);
+  await getButton(page, t('contribute.record')).click();
+  await expect(getButton(page, t('recorder.start'))).toBeEnabled();
+
+  expect(await countOpenCameras()).toBe(1);
 });

@@ -1,24 +1,104 @@
 import { openConsole } from '../support/console';
 import {
-  addTake,
   chooseClip,
   contributeClip,
   createFigureClip,
   createHandlessClip,
   getConsentBox,
   openContribute,
-  openRow,
+  openContributeRow,
   replaceCampaigns,
+  submitClip,
 } from '../support/contribute';
-import { getButton, openApp, test } from '../support/fixtures';
+import { expect, getButton, openApp, test } from '../support/fixtures';
+import { setUpCameraFile } from '../support/signing';
+import { urls } from '../support/stack';
 
-const SLOW = { timeout: 60_000 };
+const WORKER_TIMEOUT = { timeout: 60_000 };
 
-function goBack(page, t) {
-  return getButton(page, t('common.back')).click();
-}
+setUpCameraFile('figure', ['karsl-293']);
 
-test('contributing', async ({
+test('prompts', async ({ page, t, language, account, captureScreen }) => {
+  replaceCampaigns();
+  await openApp(page, account, language);
+  await page.getByText(t('campaign.endsIn')).scrollIntoViewIfNeeded();
+  await captureScreen('home-campaign');
+
+  const heldRequest = Promise.withResolvers();
+  await page.route(`${urls.api}/signs?*`, async (route) => {
+    await heldRequest.promise;
+    await route.abort();
+  });
+  await openContribute(page, t);
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await captureScreen('contribute-loading');
+
+  heldRequest.resolve(undefined);
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen('contribute-error');
+
+  await page.unrouteAll();
+  await getButton(page, t('common.retry')).click();
+  await getButton(page, t('contribute.record')).waitFor();
+  await captureScreen('contribute');
+
+  await getButton(page, t('signPicker.title')).click();
+  await page.getByRole('dialog').getByText('please').waitFor();
+  await captureScreen('contribute-picker');
+
+  await getButton(page, t('common.close')).click();
+  await page.context().setOffline(true);
+  await page.getByText(t('common.readOnly')).last().waitFor();
+  await captureScreen('contribute-offline');
+});
+
+test('recording', async ({ page, t, language, account, captureScreen }) => {
+  await openApp(page, account, language);
+  await openContribute(page, t);
+  await getButton(page, t('signPicker.title')).click();
+  await page.getByLabel(t('signSearch.label')).fill('thank');
+  await page.getByRole('dialog').getByText('thank you').click();
+  await expect(getButton(page, t('recorder.start'))).toBeEnabled();
+  await captureScreen('contribute-camera');
+
+  await getButton(page, t('contributionRecorder.example')).click();
+  await getButton(page, t('videoPlayer.play')).waitFor();
+  await captureScreen('contribute-example');
+
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('recorder.start')).click();
+  await captureScreen('contribute-countdown');
+
+  await getButton(page, t('recorder.stop')).waitFor();
+  await captureScreen('contribute-recording');
+
+  await getButton(page, t('recorder.retake')).waitFor();
+  await captureScreen('contribute-review');
+
+  await page.context().setOffline(true);
+  await getConsentBox(page, t).click();
+  await getButton(page, t('contributionRecorder.submit')).click();
+  await page.getByText(t('errors.network_error')).scrollIntoViewIfNeeded();
+  await captureScreen('contribute-upload-failed');
+
+  await getButton(page, t('common.back')).click();
+  await page.getByText(t('discardGuard.title')).waitFor();
+  await captureScreen('contribute-discard');
+});
+
+test('denied camera', async ({ page, t, language, account, captureScreen }) => {
+  await openApp(page, account, language);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Denied', 'NotAllowedError'));
+  });
+  await openContribute(page, t);
+  await getButton(page, t('contribute.record')).click();
+  await page.getByText(t('recorder.deniedTitle')).waitFor();
+  await captureScreen('contribute-denied');
+});
+
+test('contributions', async ({
   page,
   t,
   language,
@@ -26,123 +106,50 @@ test('contributing', async ({
   captureScreen,
 }, testInfo) => {
   test.slow();
-  replaceCampaigns();
   await openApp(page, account, language);
-  await page.getByText(t('campaign.endsIn')).scrollIntoViewIfNeeded();
-  await captureScreen('home-campaign');
-
-  await openContribute(page, t);
-  await getButton(page, t('contribute.record')).waitFor();
-  await captureScreen('contribute');
-
-  await openRow(page, t('contributions.title'));
+  await openContributeRow(page, t, 'contributions.title');
   await page.getByText(t('contributions.emptyTitle')).waitFor();
   await captureScreen('contributions-empty');
 
-  await goBack(page, t);
-  await getButton(page, t('signPicker.title')).click();
-  await page.getByRole('dialog').getByText('please').waitFor();
-  await captureScreen('contribute-picker');
-
-  await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.back')).click();
   await getButton(page, t('contribute.record')).click();
-  await chooseClip(page, t, createHandlessClip(testInfo.outputPath('a.mp4')));
-  await getConsentBox(page, t).click();
-  await getButton(page, t('contributionRecorder.submit')).click();
-  await page.getByText(t('clipRefusal.no_hands')).waitFor(SLOW);
+  await submitClip(page, t, createHandlessClip(testInfo.outputPath('a.mp4')));
+  await page.getByText(t('clipRefusal.no_hands')).waitFor(WORKER_TIMEOUT);
+  await expect(getButton(page, t('recorder.start'))).toBeEnabled();
   await captureScreen('contribute-no-hands');
 
   await chooseClip(page, t, createFigureClip('karsl-115'));
-  await captureScreen('contribute-review');
-
   await getButton(page, t('contributionRecorder.submit')).click();
-  await page.getByText(t('contributionRecorder.sentTitle')).waitFor(SLOW);
+  await page
+    .getByText(t('contributionRecorder.sentTitle'))
+    .waitFor(WORKER_TIMEOUT);
   await captureScreen('contribute-sent');
 
   await getButton(page, t('contributions.title')).click();
   await page.getByText(t('contributionStatus.uploaded')).waitFor();
   await captureScreen('contributions');
 
+  await page.getByText(t('contributionStatus.rejected')).click();
+  await page.getByText(t('clipRefusal.no_hands')).waitFor();
+  await captureScreen('contribution-rejected');
+
+  await getButton(page, t('common.close')).click();
   await page.getByText(t('contributionStatus.uploaded')).click();
   await page.getByText(t('contributions.uploaded')).waitFor();
   await captureScreen('contribution-in-review');
 
-  await getButton(page, t('common.close')).click();
-  await page.getByText(t('contributionStatus.rejected')).click();
-  await page.getByText(t('clipRefusal.no_hands')).waitFor();
-  await captureScreen('contribution-rejected');
+  await getButton(page, t('common.delete')).click();
+  await page.getByText(t('contributions.deleteQuestion')).waitFor();
+  await captureScreen('contribution-delete');
 });
 
-test('dictionary', async ({ page, t, language, account, captureScreen }) => {
-  await openApp(page, account, language);
-  await openContribute(page, t);
-  await openRow(page, t('dictionary.title'));
-  await page.getByText(t('signCategory.health')).waitFor();
-  await captureScreen('dictionary');
-
-  await page.getByLabel(t('signSearch.label')).fill('zzz');
-  await page.getByText(t('signSearch.emptyTitle')).waitFor();
-  await captureScreen('dictionary-no-results');
-
-  await page.getByLabel(t('signSearch.label')).fill('');
-  await openRow(page, t('signCategory.social'));
-  await page.getByText('thank you').waitFor();
-  await captureScreen('dictionary-category');
-
-  await page.getByText('thank you').click();
-  await getButton(page, t('videoPlayer.play')).waitFor();
-  await captureScreen('dictionary-sign');
-
-  await page.context().setOffline(true);
-  await page.getByText(t('common.readOnly')).last().waitFor();
-  await captureScreen('dictionary-sign-offline');
-});
-
-test('personal signs', async ({
-  page,
-  t,
-  language,
-  account,
-  captureScreen,
-}) => {
-  test.slow();
-  const text = language === 'ar' ? 'أختي سارة' : 'My sister Sara';
-  const clip = createFigureClip('karsl-115');
-  await openApp(page, account, language);
-  await openContribute(page, t);
-  await openRow(page, t('personalSigns.title'));
-  await page.getByText(t('personalSigns.emptyTitle')).waitFor();
-  await captureScreen('personal-signs-empty');
-
-  await getButton(page, t('personalSigns.add')).click();
-  await page.getByLabel(t('personalSigns.text')).fill(text);
-  await addTake(page, t, 1, clip);
-  await captureScreen('personal-sign-new');
-
-  await addTake(page, t, 2, clip);
-  await getButton(page, t('common.save')).click();
-  await page.getByRole('button', { name: text }).waitFor();
-  await captureScreen('personal-signs');
-
-  await openRow(page, text);
-  await getButton(page, t('videoPlayer.play')).waitFor();
-  await captureScreen('personal-sign');
-});
-
-test('console', async ({ browser, account, captureScreen }, testInfo) => {
-  test.skip(
-    testInfo.project.name !== 'screenshots-ar-light',
-    'The console has one language and size',
-  );
+test('console', async ({ browser, account, captureScreen }) => {
   test.slow();
   const clip = createFigureClip('karsl-293');
   const takeover = await contributeClip(account, 'everyday-yes', clip);
   const match = await contributeClip(account, 'karsl-293', clip);
   const page = await openConsole(browser);
   const pathsByName = {
-    'console-campaigns': '/campaigns',
-    'console-campaign-form': '/campaigns/new',
-    'console-vocabulary': '/vocabulary',
     'console-contributions': '/contributions',
     'console-contribution': `/contributions/${match.id}`,
     'console-contribution-takeover': `/contributions/${takeover.id}`,

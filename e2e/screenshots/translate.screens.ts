@@ -1,4 +1,5 @@
 import { expect, getButton, openApp, test } from '../support/fixtures';
+import { configureFake } from '../support/offline';
 import {
   createSegment,
   interceptStream,
@@ -7,12 +8,6 @@ import {
 import { openTranslateTab, startTranslation } from '../support/translate';
 
 setUpCameraFile('figure', ['karsl-293']);
-
-function setSpeech(page, values) {
-  return page.evaluate((state) => {
-    Object.assign(window.fakeSpeech, state);
-  }, values);
-}
 
 function createCapturer(page, t, captureScreen) {
   return async (name, visibleKey) => {
@@ -32,11 +27,11 @@ test('translating', async ({ page, account, language, t, captureScreen }) => {
   const stream = await interceptStream(page);
   await openApp(page, account, language);
   await openTranslateTab(page, t);
-  await captureWhenVisible('01-idle', 'signCapture.idle');
+  await captureWhenVisible('idle', 'signCapture.idle');
 
   await startTranslation(page, t);
   await stream.setFraming('nobody');
-  await captureWhenVisible('02-nobody', 'signCapture.nobody');
+  await captureWhenVisible('nobody', 'signCapture.nobody');
 
   await stream.setFraming('hands_visible');
   await stream.sendSegment(createSegment('عندي'));
@@ -46,26 +41,27 @@ test('translating', async ({ page, account, language, t, captureScreen }) => {
       alternatives: ['كبسولة', 'مرهم', 'صيدلية', 'قطارة'],
     }),
   );
-  await captureWhenVisible('03-uncertain', 'translate.didYouMean');
+  await captureWhenVisible('uncertain', 'translate.didYouMean');
 
   await getButton(page, t('translate.uncertainWord', { text: 'دواء' })).click();
-  await captureWhenVisible('04-alternatives', 'translate.correctTitle');
+  await captureWhenVisible('alternatives', 'translate.correctTitle');
   await getButton(page.getByRole('dialog'), 'دواء').click();
 
-  await setSpeech(page, { outcome: 'hold' });
+  await configureFake(page, 'fakeSpeech', { outcome: 'hold' });
   await getButton(page, t('translate.speak')).click();
-  await captureWhenVisible('05-speaking', 'speech.speaking');
+  await captureWhenVisible('speaking', 'speech.speaking');
   await getButton(page, t('translate.stopSpeaking')).click();
 
-  await setSpeech(page, { outcome: 'fail' });
+  await configureFake(page, 'fakeSpeech', { outcome: 'fail' });
   await getButton(page, t('translate.speak')).click();
-  await captureWhenVisible('06-speech-failed', 'speech.failed');
+  await captureWhenVisible('speech-failed', 'speech.failed');
 
-  await setSpeech(page, { outcome: 'finish' });
+  await configureFake(page, 'fakeSpeech', { outcome: 'finish' });
   await getButton(page, t('translate.speak')).click();
   await expect(page.getByText(t('speech.finished'))).toBeVisible();
   await getButton(page, t('common.save')).click();
-  await captureWhenVisible('07-saved', 'translate.saved');
+  await captureWhenVisible('saved', 'translate.saved');
+  await expect(page.getByText(t('translate.saved'))).toBeHidden();
 
   await page.getByRole('radio', { name: t('translate.letters') }).click();
   await stream.sendSegment(createSegment('السلام عليكم'));
@@ -77,14 +73,17 @@ test('translating', async ({ page, account, language, t, captureScreen }) => {
       }),
     );
   }
-  await captureWhenVisible('08-letters', 'translate.lettersHint');
+  await captureWhenVisible('letters', 'translate.lettersHint');
   await getButton(page, t('translate.uncertainWord', { text: 'مريم' })).click();
-  await captureWhenVisible('09-letter-choice', 'translate.deleteLetter');
+  await captureWhenVisible('letter-choice', 'translate.deleteLetter');
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('translate.clear')).click();
+  await captureWhenVisible('clear', 'translate.clearTitle');
   await getButton(page, t('common.close')).click();
 
   await page.context().setOffline(true);
-  await captureWhenVisible('10-reconnecting', 'signCapture.reconnecting');
-  await captureWhenVisible('11-connection-lost', 'errors.connection_lost');
+  await captureWhenVisible('reconnecting', 'signCapture.reconnecting');
+  await captureWhenVisible('connection-lost', 'errors.connection_lost');
 });
 
 test('limits', async ({ page, account, language, t, captureScreen }) => {
@@ -100,23 +99,23 @@ test('limits', async ({ page, account, language, t, captureScreen }) => {
     window.fakeSpeech.languageTags = ['en-US'];
   });
   await openTranslateTab(page, t);
-  await captureWhenVisible('12-denied', 'signCapture.deniedTitle');
+  await captureWhenVisible('denied', 'signCapture.deniedTitle');
 
   await openHomeTab();
-  await page.evaluate(() => (window.fakeCamera.isPermissionDenied = false));
+  await configureFake(page, 'fakeCamera', { isPermissionDenied: false });
   await openTranslateTab(page, t);
   await page.context().setOffline(true);
-  await captureWhenVisible('13-offline', 'signCapture.offline');
+  await captureWhenVisible('offline', 'signCapture.offline');
   await page.context().setOffline(false);
 
   await startTranslation(page, t);
   await stream.sendSegment(createSegment('أحتاج'));
   await stream.sendSegment(createSegment('طبيب'));
-  await captureWhenVisible('14-stills', 'signCapture.slowMode');
+  await captureWhenVisible('stills', 'signCapture.slowMode');
 
   await stream.sendEvent('stream:end', { code: 'busy', message: 'busy' });
-  await captureWhenVisible('15-busy', 'errors.busy');
+  await captureWhenVisible('busy', 'errors.busy');
 
   await getButton(page, t('translate.speak')).click();
-  await captureWhenVisible('16-no-voice', 'speech.noVoice.ar');
+  await captureWhenVisible('no-voice', 'speech.noVoice.ar');
 });

@@ -37,8 +37,23 @@ export function openRow(page, text) {
   return page.getByRole('button', { name: new RegExp(`^${text}`) }).click();
 }
 
-export function getConsentBox(page, t, key = 'consent') {
-  return page.getByRole('checkbox', { name: t(`contributionRecorder.${key}`) });
+/** Opens Contribute, then the row whose title is the locale entry `titleKey`. */
+export async function openContributeRow(page, t, titleKey) {
+  await openContribute(page, t);
+  await openRow(page, t(titleKey));
+}
+
+export function getConsentBox(page, t) {
+  return page.getByRole('checkbox', {
+    name: t('contributionRecorder.consent'),
+  });
+}
+
+/** Picks `file` in the open recorder, consents and submits. */
+export async function submitClip(page, t, file) {
+  await chooseClip(page, t, file);
+  await getConsentBox(page, t).click();
+  await getButton(page, t('contributionRecorder.submit')).click();
 }
 
 /** Contributes the video at `path` through the API, and returns it once it is processed. */

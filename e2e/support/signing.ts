@@ -78,6 +78,11 @@ export async function interceptStream(page) {
     sendEvent,
     /** Waits until the server has received a frame. */
     sendSegment: (segment) => sendEvent('translate:segment', segment),
+    dropSocket() {
+      const route = pageSocket;
+      pageSocket = undefined;
+      return route.close();
+    },
     setFraming(value) {
       framing = value;
       return sendEvent('translate:framing', { framing });
