@@ -3,15 +3,13 @@
 import argparse
 
 from aiohttp import web
-from aiohttp.typedefs import Handler
 from flask import Flask
 from socketio import AsyncServer
 
 from anamel.app import init_services
 from anamel.core.config import Config
-from anamel.core.errors import ApiError
 from anamel.integrations.registry import Integrations
-from anamel.stream_server.connection_rate import ConnectionRateLimiter
+from anamel.stream_server.connection_rate import create_rate_limit_middleware
 from anamel.stream_server.context import StreamContext
 from anamel.stream_server.recording import RecordingNamespace
 from anamel.stream_server.sdp import CandidateFilter, is_public_candidate
@@ -35,19 +33,9 @@ def create_stream_app(context: StreamContext) -> web.Application:
         ping_interval=PING_INTERVAL_SECONDS,
         ping_timeout=PING_TIMEOUT_SECONDS,
     )
-    connection_limiter = ConnectionRateLimiter()
-    translation = TranslationNamespace(context, connection_limiter)
+    translation = TranslationNamespace(context)
     server.register_namespace(translation)
-    server.register_namespace(RecordingNamespace(context, connection_limiter))
-
-    @web.middleware
-    async def limit_connections(request: web.Request, handler: Handler) -> web.StreamResponse:
-        try:
-            if request.path != HEALTH_PATH:
-                connection_limiter.count_request(request, context.config.trusted_proxy_count)
-        except ApiError as error:
-            return web.json_response(error.to_dict(), status=error.status)
-        return await handler(request)
+    server.register_namespace(RecordingNamespace(context))
 
     async def get_health(_request: web.Request) -> web.Response:
         capacity = context.config.stream_capacity
@@ -59,7 +47,7 @@ def create_stream_app(context: StreamContext) -> web.Application:
                 await namespace.disconnect(socket_id)
         await server.shutdown()
 
-    app = web.Application(middlewares=[limit_connections])
+    app = web.Application(middlewares=[create_rate_limit_middleware(context, HEALTH_PATH)])
     server.attach(app)
     app.router.add_get(HEALTH_PATH, get_health)
     app.on_startup.append(lambda _app: translation.warm_up())

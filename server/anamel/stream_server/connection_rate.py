@@ -1,35 +1,29 @@
-"""Limits on new connections. They are counted in memory, so that they hold while Redis is down."""
-
-import uuid
+"""The limit on new connections from one address, which applies before any token is read."""
 
 from aiohttp import web
-from limits import RateLimitItem, parse
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
+from aiohttp.typedefs import Handler, Middleware
 
 from anamel.core.errors import ApiError
+from anamel.core.rate_limits import RateLimiter
+from anamel.stream_server.context import StreamContext
 
 # A mobile carrier puts many users behind one address.
-ADDRESS_LIMIT = parse("300/minute")
-USER_LIMIT = parse("60/minute")
+ADDRESS_CONNECTION_LIMIT = "300/minute"
 
 
-class ConnectionRateLimiter:
-    """Each method raises `rate_limited` once its limit is reached."""
+def create_rate_limit_middleware(context: StreamContext, exempt_path: str) -> Middleware:
+    limiter = RateLimiter(ADDRESS_CONNECTION_LIMIT)
 
-    def __init__(self) -> None:
-        self._limiter = FixedWindowRateLimiter(MemoryStorage())
+    @web.middleware
+    async def limit_connections(request: web.Request, handler: Handler) -> web.StreamResponse:
+        try:
+            if request.path != exempt_path:
+                limiter.count(_get_client_address(request, context.config.trusted_proxy_count))
+        except ApiError as error:
+            return web.json_response(error.to_dict(), status=error.status)
+        return await handler(request)
 
-    def count_request(self, request: web.Request, trusted_proxy_count: int) -> None:
-        address = _get_client_address(request, trusted_proxy_count)
-        self._count_connection(ADDRESS_LIMIT, f"address:{address}")
-
-    def count_user(self, user_id: uuid.UUID) -> None:
-        self._count_connection(USER_LIMIT, f"user:{user_id}")
-
-    def _count_connection(self, limit: RateLimitItem, key: str) -> None:
-        if not self._limiter.hit(limit, key):
-            raise ApiError("rate_limited", f"The limit of new connections is {limit}", 429)
+    return limit_connections
 
 
 def _get_client_address(request: web.Request, trusted_proxy_count: int) -> str | None:

@@ -9,7 +9,7 @@ from socketio import AsyncNamespace
 from socketio.exceptions import ConnectionRefusedError
 
 from anamel.core.errors import ApiError, ConflictError, convert_exception
-from anamel.core.event_rate import EventRateLimiter
+from anamel.core.rate_limits import RateLimiter
 from anamel.core.realtime import ServerEvent
 from anamel.features.streaming.events import (
     CANDIDATE_EVENT,
@@ -18,11 +18,11 @@ from anamel.features.streaming.events import (
     StreamClientEvent,
 )
 from anamel.features.streaming.tokens import StreamGrant, verify_stream_token
-from anamel.stream_server.connection_rate import ConnectionRateLimiter
 from anamel.stream_server.context import StreamContext
 from anamel.stream_server.stream import Stream, StreamSocket
 
-MAX_EVENTS_PER_SECOND = 100
+USER_CONNECTION_LIMIT = "60/minute"
+SOCKET_EVENT_LIMIT = "100/second"
 
 StreamType = TypeVar("StreamType", bound=Stream)
 EventHandler = Callable[[StreamType, Any], Awaitable[object]]
@@ -37,13 +37,13 @@ class StreamNamespace(AsyncNamespace, Generic[StreamType]):
     purpose: str
     stream_class: type[StreamType]
 
-    def __init__(self, context: StreamContext, connection_limiter: ConnectionRateLimiter) -> None:
+    def __init__(self, context: StreamContext) -> None:
         super().__init__(f"/{self.purpose}")
         self.context = context
         self.streams: dict[str, StreamType] = {}
-        self._connection_limiter = connection_limiter
+        self._connection_limiter = RateLimiter(USER_CONNECTION_LIMIT)
+        self._event_limiter = RateLimiter(SOCKET_EVENT_LIMIT)
         self._handlers: dict[str, tuple[StreamClientEvent, EventHandler[StreamType]]] = {}
-        self._event_limiters: dict[str, EventRateLimiter] = {}
         self.add_handler(OFFER_EVENT, lambda stream, offer: stream.peer.answer_offer(offer))
         self.add_handler(CANDIDATE_EVENT, lambda stream, body: stream.peer.add_candidate(body))
 
@@ -60,7 +60,7 @@ class StreamNamespace(AsyncNamespace, Generic[StreamType]):
         if event == "connect" and socket_id not in self.streams:
             return await self._accept_socket(socket_id, auth=payloads[-1])
         if event == "disconnect":
-            stream = self._unregister_stream(socket_id)
+            stream = self.streams.pop(socket_id, None)
             return await stream.close() if stream else None
         try:
             payload = payloads[0] if payloads else None
@@ -73,20 +73,16 @@ class StreamNamespace(AsyncNamespace, Generic[StreamType]):
 
     async def _end_stream(self, socket_id: str, reason: ApiError) -> None:
         """Tell the client why, then close its socket. The stream is unregistered at once."""
-        if stream := self._unregister_stream(socket_id):
+        if stream := self.streams.pop(socket_id, None):
             await self._send_event(socket_id, END_EVENT, reason)
             await self.disconnect(socket_id)
             await stream.close()
-
-    def _unregister_stream(self, socket_id: str) -> StreamType | None:
-        self._event_limiters.pop(socket_id, None)
-        return self.streams.pop(socket_id, None)
 
     async def _accept_socket(self, socket_id: str, auth: object) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             grant = await self.context.run_in_app(verify_stream_token, token, self.purpose)
-            self._connection_limiter.count_user(grant.user_id)
+            self._connection_limiter.count(grant.user_id)
             await self.context.run_in_app(self.check_grant, grant)
             await self._open_stream(socket_id, grant)
         except Exception as error:
@@ -106,7 +102,6 @@ class StreamNamespace(AsyncNamespace, Generic[StreamType]):
             end_stream=partial(self._end_stream, socket_id),
         )
         self.streams[socket_id] = self.stream_class(self.context, socket, grant)
-        self._event_limiters[socket_id] = EventRateLimiter(MAX_EVENTS_PER_SECOND, window_seconds=1)
 
     def _find_socket_id(self, user_id: uuid.UUID) -> str | None:
         return next((key for key, item in self.streams.items() if item.user_id == user_id), None)
@@ -115,7 +110,7 @@ class StreamNamespace(AsyncNamespace, Generic[StreamType]):
         if socket_id not in self.streams:
             raise ApiError("stream_closed", "The stream is closed")
         try:
-            self._event_limiters[socket_id].count_event()
+            self._event_limiter.count(socket_id)
         except ApiError as error:
             await self._end_stream(socket_id, error)
             raise

@@ -20,7 +20,6 @@ from anamel.features.translation import events
 from anamel.recognition.segments import Framing, Segment
 from anamel.recognition.session import FrameResult
 from anamel.recognition.tracking.networks import warm_up_networks
-from anamel.stream_server.connection_rate import ConnectionRateLimiter
 from anamel.stream_server.context import StreamContext
 from anamel.stream_server.frames import convert_video_frame, decode_jpeg
 from anamel.stream_server.namespace import StreamNamespace
@@ -150,8 +149,8 @@ class TranslationNamespace(StreamNamespace[TranslationStream]):
     purpose = events.STREAM_PURPOSE
     stream_class = TranslationStream
 
-    def __init__(self, context: StreamContext, connection_limiter: ConnectionRateLimiter) -> None:
-        super().__init__(context, connection_limiter)
+    def __init__(self, context: StreamContext) -> None:
+        super().__init__(context)
         self.add_handler(events.START_EVENT, TranslationStream.start)
         self.add_handler(events.FRAME_EVENT, TranslationStream.push_still)
         self.add_handler(events.STOP_EVENT, TranslationStream.stop)
