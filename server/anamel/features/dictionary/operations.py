@@ -2,6 +2,7 @@
 
 from collections import Counter
 from enum import StrEnum
+from functools import cache
 
 from sqlalchemy import select
 
@@ -65,14 +66,15 @@ def list_signs(user: User, query: SignQuery) -> Page:
     counts = count_examples(sign.id for sign in page.items)
     has_posters = scope is SignScope.KNOWN
     items = [
-        {**_describe_sign(sign, counts), "poster": _find_poster(sign) if has_posters else None}
+        {**_describe_sign(sign, counts), "poster": _find_poster(sign.id) if has_posters else None}
         for sign in page.items
     ]
     return Page(items, page.next_cursor)
 
 
-def _find_poster(sign: Sign) -> Keyframe | None:
-    animation = get_sign_animation(sign.id)
+@cache
+def _find_poster(sign_id: str) -> Keyframe | None:
+    animation = get_sign_animation(sign_id)
     if animation is None:
         return None
     middle = [len(animation.times_ms) // 2]
