@@ -8,6 +8,17 @@ import {
   startTranslation,
 } from './support/translate';
 
+/** Returns the open stream once the transcript reads "صداع". */
+async function translateFirstWord(page, t, account) {
+  const stream = await interceptStream(page);
+  await openApp(page, account);
+  await openTranslateTab(page, t);
+  await startTranslation(page, t);
+  await stream.sendSegment(createSegment('صداع'));
+  await expect(getTranscript(page, t)).toHaveText('صداع');
+  return stream;
+}
+
 test('acceptance 04 offline, Translate shows a notice and Start is disabled', async ({
   page,
   context,
@@ -29,11 +40,7 @@ test('a corrected translation is saved on the server', async ({
   account,
   t,
 }) => {
-  const stream = await interceptStream(page);
-  await openApp(page, account);
-  await openTranslateTab(page, t);
-  await startTranslation(page, t);
-  await stream.sendSegment(createSegment('صداع'));
+  const stream = await translateFirstWord(page, t, account);
   await stream.sendSegment(
     createSegment('دواء', 0.3, { alternatives: ['مرهم'] }),
   );
@@ -52,12 +59,7 @@ test('a lost connection stops the translation and keeps the text', async ({
   account,
   t,
 }) => {
-  const stream = await interceptStream(page);
-  await openApp(page, account);
-  await openTranslateTab(page, t);
-  await startTranslation(page, t);
-  await stream.sendSegment(createSegment('صداع'));
-  await expect(getTranscript(page, t)).toHaveText('صداع');
+  await translateFirstWord(page, t, account);
 
   await context.setOffline(true);
 
@@ -71,12 +73,7 @@ test('a stream server that drops its socket is rejoined with the text kept', asy
   account,
   t,
 }) => {
-  const stream = await interceptStream(page);
-  await openApp(page, account);
-  await openTranslateTab(page, t);
-  await startTranslation(page, t);
-  await stream.sendSegment(createSegment('صداع'));
-  await expect(getTranscript(page, t)).toHaveText('صداع');
+  const stream = await translateFirstWord(page, t, account);
 
   await stream.dropSocket();
   await stream.sendSegment(createSegment('دواء'));

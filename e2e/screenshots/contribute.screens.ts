@@ -24,16 +24,13 @@ test('prompts', async ({ page, t, language, account, captureScreen }) => {
   await page.getByText(t('campaign.endsIn')).scrollIntoViewIfNeeded();
   await captureScreen('home-campaign');
 
-  const heldRequest = Promise.withResolvers();
-  await page.route(`${urls.api}/signs?*`, async (route) => {
-    await heldRequest.promise;
-    await route.abort();
-  });
+  const heldRoutes = [];
+  await page.route(`${urls.api}/signs?*`, (route) => heldRoutes.push(route));
   await openContribute(page, t);
   await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
   await captureScreen('contribute-loading');
 
-  heldRequest.resolve(undefined);
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await page.getByText(t('common.loadFailed')).waitFor();
   await captureScreen('contribute-error');
 
