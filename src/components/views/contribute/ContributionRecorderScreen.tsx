@@ -71,7 +71,8 @@ export function ContributionRecorderScreen() {
         )
       }
     >
-      <QueryState query={query}>
+      {/* A clip can be recorded offline, and a failed upload shows its own error. */}
+      <QueryState query={{ ...query, isReadOnly: false }}>
         {() => (
           <ContributionForm signId={signId} onSent={() => setIsSent(true)} />
         )}

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
 import { FAKE_MEDIA } from '@/dev/fakes/jest/media';
 import { pressControl } from '@/dev/testing/interactions';
-import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
+import { renderScreens, setIsOnline, setUpApp } from '@/dev/testing/renderApp';
 import { CampaignBanner } from '@/src/components/blocks/CampaignBanner';
 
 import { ContributeScreen } from './ContributeScreen';
@@ -33,6 +33,7 @@ let api;
 
 beforeEach(async () => {
   ({ api } = await setUpApp());
+  api.addRoute('get', '/signs/{sign_id}', () => ({ ...SIGN, animations: [] }));
 });
 
 afterEach(() => jest.useRealTimers());
@@ -96,12 +97,17 @@ test('Skip shows the next prompt', async () => {
   expect(screen.getByText('no')).toBeOnTheScreen();
 });
 
+test('the recorder is not marked read-only while offline', async () => {
+  setIsOnline(false);
+
+  await renderScreens({ ContributionRecorderScreen }, { signId: SIGN.id });
+
+  expect(await screen.findByRole('button', { name: 'Record' })).toBeEnabled();
+  expect(screen.queryByText(/read-only/i)).toBeNull();
+});
+
 describe('recording', () => {
   beforeEach(async () => {
-    api.addRoute('get', '/signs/{sign_id}', () => ({
-      ...SIGN,
-      animations: [],
-    }));
     api.addRoute('post', '/contributions', () => CONTRIBUTION);
     await renderScreens({ ContributionRecorderScreen }, { signId: SIGN.id });
     await pressControl('Pick a clip');

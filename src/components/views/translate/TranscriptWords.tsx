@@ -16,7 +16,8 @@ import { createStyles, sizes, spacing, useTheme } from '@/src/theme';
 
 import type { TranscriptSegment } from './useTranscript';
 
-const VISIBLE_LINE_COUNT = 2;
+// The cut line shows that there is earlier text, which Speak reads too.
+const VISIBLE_LINE_COUNT = 2.5;
 
 interface TranscriptWordsProps {
   segments: TranscriptSegment[];
@@ -36,6 +37,7 @@ export function TranscriptWords({ segments, onSelect }: TranscriptWordsProps) {
       aria-label={t('translate.transcript')}
       aria-live="polite"
       nestedScrollEnabled
+      persistentScrollbar
       onContentSizeChange={() =>
         scrollRef.current?.scrollToEnd({ animated: false })
       }
