@@ -1,7 +1,5 @@
 import pytest
 
-pytest_plugins = ["tests.support.console"]
-
 
 def get_public_number(anonymous_client):
     return anonymous_client.get("/emergency/settings").json["policeSmsNumber"]

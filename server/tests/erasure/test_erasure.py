@@ -67,6 +67,10 @@ def test_deleting_the_account_revokes_every_token_before_the_worker_runs(
     assert [phone.get("/me").status_code for phone in (client, other_phone)] == [401, 401]
 
 
+def test_request_to_delete_the_account_leaves_the_features_to_the_worker(client, count_queries):
+    assert count_queries(lambda: client.delete("/me")) <= 4
+
+
 def test_deleting_the_account_tells_a_socket_and_then_closes_it(client, user, connect_socket):
     socket = connect_socket(user)
 

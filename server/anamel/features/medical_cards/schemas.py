@@ -1,11 +1,16 @@
 from marshmallow import fields, validate
 
-from anamel.core.schemas import PhoneField, RequestSchema, ResponseSchema, TextField
+from anamel.core.schemas import (
+    MAX_SAFE_INTEGER,
+    PhoneField,
+    RequestSchema,
+    ResponseSchema,
+    TextField,
+)
 
 BLOOD_TYPES = ["O+", "A+", "B+", "AB+", "O-", "A-", "B-", "AB-"]
 MAX_ENTRY_COUNT = 20
 MAX_ENTRY_LENGTH = 120
-MAX_SAFE_INTEGER = 2**53 - 1
 
 
 def _create_entry_list() -> fields.List[str]:

@@ -2,13 +2,12 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from anamel.core.schemas import RequestSchema, ResponseSchema, TextField
+from anamel.core.schemas import MAX_SAFE_INTEGER, RequestSchema, ResponseSchema, TextField
 from anamel.features.phrases.models import BoardCategory
 
 MAX_BATCH_SIZE = 50
 MAX_TEXT_LENGTH = 200
 MAX_ORDER = 1_000_000_000
-MAX_SAFE_INTEGER = 2**53 - 1
 
 
 class PhraseSchema(ResponseSchema):
