@@ -17,6 +17,8 @@ test.each([
   [' uae ', 'AE'],
   ['مِصر', 'EG'],
   ['jordan', 'JO'],
+  ['امريكا', 'US'],
+  ['بريطانيا', 'GB'],
 ])('searching for %s finds %s', (searchText, expectedCode) => {
   const codes = listCountryCodes('ar').filter((code) =>
     matchesCountry(code, searchText),

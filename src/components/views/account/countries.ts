@@ -10,6 +10,16 @@ registerLocale(englishNames);
 
 const GULF_COUNTRY_CODES = ['AE', 'SA', 'OM', 'QA', 'KW', 'BH'];
 
+/** Names in everyday use that the library's Arabic list lacks. */
+const ARABIC_ALIASES: Record<string, string[]> = {
+  GB: ['بريطانيا', 'إنجلترا'],
+  MM: ['ميانمار'],
+  OM: ['سلطنة عمان'],
+  SA: ['المملكة العربية السعودية'],
+  SY: ['سورية'],
+  US: ['أمريكا', 'أميركا'],
+};
+
 // The library also lists Kosovo, whose XK is not an ISO 3166-1 code.
 const COUNTRY_CODES = Object.keys(getAlpha2Codes()).filter(
   (code) => code !== 'XK',
@@ -37,5 +47,6 @@ export function listCountryCodes(language: Language): string[] {
 export function matchesCountry(code: string, searchText: string): boolean {
   return ['ar', 'en']
     .flatMap((language) => getName(code, language, { select: 'all' }) ?? [])
+    .concat(ARABIC_ALIASES[code] ?? [])
     .some((name) => matchesSearch(name, searchText));
 }
