@@ -15,7 +15,12 @@ import { createStyles, radii, sizes, spacing } from '@/src/theme';
 const SELF_VIEW_SIZE = { width: 84, height: 112 };
 const COMPACT_SELF_VIEW_SIZE = { width: 48, height: 64 };
 
-function RecordingIndicator({ onStop }: { onStop: () => void }) {
+interface RecordingIndicatorProps {
+  isPaused: boolean;
+  onStop: () => void;
+}
+
+function RecordingIndicator({ isPaused, onStop }: RecordingIndicatorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,9 +32,9 @@ function RecordingIndicator({ onStop }: { onStop: () => void }) {
         style={styles.indicatorTarget}
       >
         <Row gap="xs" style={styles.indicator}>
-          <View style={styles.dot} />
+          {!isPaused && <View style={styles.dot} />}
           <Text variant="caption" color="onDark" maxFontSizeMultiplier={1.3}>
-            {t('call.recording')}
+            {t(isPaused ? 'call.recordingPaused' : 'call.recording')}
           </Text>
         </Row>
       </Pressable>
@@ -52,6 +57,7 @@ interface CallHeaderProps {
   media: CallMedia;
   isCompact: boolean;
   isRecording: boolean;
+  isRecordingPaused: boolean;
   onStopRecording: () => void;
 }
 
@@ -62,6 +68,7 @@ export function CallHeader({
   media,
   isCompact,
   isRecording,
+  isRecordingPaused,
   onStopRecording,
 }: CallHeaderProps) {
   const { t } = useTranslation();
@@ -97,7 +104,12 @@ export function CallHeader({
             {t('call.totalTime', { time: formatDuration(totalSeconds) })}
           </Text>
         </Row>
-        {isRecording && <RecordingIndicator onStop={onStopRecording} />}
+        {isRecording && (
+          <RecordingIndicator
+            isPaused={isRecordingPaused}
+            onStop={onStopRecording}
+          />
+        )}
       </Column>
       <SelfView
         media={media}

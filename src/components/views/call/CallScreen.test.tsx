@@ -206,6 +206,22 @@ test('a recording failure leaves the call connected', async () => {
   expect(screen.getByRole('button', { name: 'End' })).toBeOnTheScreen();
 });
 
+test('a recording shows as paused from a lost stream server until it resumes', async () => {
+  api.addEvent('call:recording-access', () => ({
+    data: { urls: ['http://stream.test'], token: 'token', iceServers: [] },
+  }));
+  api.addEvent('stream:offer', () => ({ data: { sdp: 'answer-sdp' } }));
+  const { connections } = adapters.webrtc;
+  await connectCall({ hasRecordingConsent: true });
+
+  await act(async () => api.sockets.at(-1).disconnect('transport close'));
+  expect(screen.getByText(/^Recording paused/)).toBeOnTheScreen();
+
+  await waitFor(() => expect(connections).toHaveLength(3));
+  await act(async () => connections[2].options.onStateChange('connected'));
+  expect(screen.getByText(/^Recording, as you/)).toBeOnTheScreen();
+});
+
 test('stopping the recording withdraws consent and removes the indicator', async () => {
   await connectCall({ hasRecordingConsent: true });
 

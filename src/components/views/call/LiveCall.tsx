@@ -118,6 +118,7 @@ export function LiveCall({
           media={media}
           isCompact={isTyping || (isEndingSoon && isCaller)}
           isRecording={state.hasRecordingConsent}
+          isRecordingPaused={state.isRecordingPaused}
           onStopRecording={() => {
             session.stopRecording();
             onConsentChange(false);
