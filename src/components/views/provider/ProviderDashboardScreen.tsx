@@ -15,6 +15,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 import { Avatar } from '@/src/components/atoms/Avatar';
 import { Card } from '@/src/components/atoms/Card';
+import { CountBadge } from '@/src/components/atoms/CountBadge';
 import { Icon, type IconComponent } from '@/src/components/atoms/Icon';
 import { IconButton } from '@/src/components/atoms/IconButton';
 import { IconTile } from '@/src/components/atoms/IconTile';
@@ -22,6 +23,7 @@ import { ListRow } from '@/src/components/atoms/ListRow';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { ProviderRating } from '@/src/components/blocks/ProviderRating';
+import { useBookingList } from '@/src/hooks/useBooking';
 import { useProfile } from '@/src/hooks/useProfile';
 
 import { AvailabilityCard } from './AvailabilityCard';
@@ -42,15 +44,17 @@ const TEACHER_LINKS = [
 interface ShortcutProps {
   label: string;
   icon: IconComponent;
+  count: number;
   onPress: () => void;
 }
 
-function Shortcut({ label, icon, onPress }: ShortcutProps) {
+function Shortcut({ label, icon, count, onPress }: ShortcutProps) {
   return (
     <Card
       tint="inset"
       padding="sm"
       gap="xxs"
+      aria-label={count > 0 ? `${label} (${count})` : label}
       onPress={onPress}
       style={{ flex: 1, alignItems: 'center' }}
     >
@@ -58,6 +62,7 @@ function Shortcut({ label, icon, onPress }: ShortcutProps) {
       <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
+      <CountBadge count={count} />
     </Card>
   );
 }
@@ -92,6 +97,7 @@ function InterpreterSection(account: ApprovedAccount) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { services, weeklyHours } = account.profile;
+  const requestCount = useBookingList('provider_requests').data?.length ?? 0;
   const workdayCount = new Set(weeklyHours.map(({ weekday }) => weekday)).size;
   return (
     <>
@@ -102,6 +108,7 @@ function InterpreterSection(account: ApprovedAccount) {
             key={route}
             label={t(`providerDashboard.${name}`)}
             icon={icon}
+            count={name === 'requests' ? requestCount : 0}
             onPress={() => navigation.navigate(route)}
           />
         ))}
