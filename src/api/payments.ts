@@ -3,8 +3,6 @@ import { type Schemas, callApi } from './client';
 export type Payment = Schemas['Payment'];
 export type Price = Schemas['Price'];
 export type PurchaseKind = Payment['kind'];
-export type Earning = Schemas['Earning'];
-export type Payout = Schemas['Payout'];
 
 export function fetchPayments(
   cursor?: string,

@@ -59,10 +59,6 @@ export function openSocket(token: string): () => void {
   };
 }
 
-export function isSocketConnected(): boolean {
-  return socket?.connected ?? false;
-}
-
 /** Returns the function that unsubscribes. A subscription outlives reconnections. */
 export function subscribeToEvent<Name extends keyof ServerEvents & string>(
   name: Name,

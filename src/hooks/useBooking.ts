@@ -4,9 +4,9 @@ import {
   fetchBooking,
   fetchBookings,
 } from '@/src/api/bookings';
+import { useSessionStore } from '@/src/store/sessionStore';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-import { useProfile } from './useProfile';
 import { useQuery } from './useQuery';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -35,7 +35,7 @@ export function useBookingList(list: BookingListName): PagedQuery<Booking> {
   return query;
 }
 
-export function useIsProviderOf(booking: Booking): boolean {
-  const userId = useProfile().data?.id;
-  return userId !== undefined && userId === booking.provider?.id;
+export function useIsProviderOf(booking: Booking | null | undefined): boolean {
+  const userId = useSessionStore((state) => state.userId);
+  return !!userId && userId === booking?.provider?.id;
 }

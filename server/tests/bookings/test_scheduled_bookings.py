@@ -170,6 +170,16 @@ def test_early_end_is_repriced_only_if_the_provider_ends_it(booking, advance_tim
     assert (booking.status, get_kept_amount(booking.id)) == ("completed", kept)
 
 
+@pytest.mark.parametrize(("seconds_ahead", "expected"), [(301, False), (300, True)])
+def test_remote_booking_is_the_active_call_once_it_opens(
+    client, provider_client, booking, advance_time, seconds_ahead, expected
+):
+    advance_time(booking.start_at - timedelta(seconds=seconds_ahead))
+
+    for side in (client, provider_client):
+        assert (side.get("/bookings/active").json["booking"] is not None) is expected
+
+
 def test_both_sides_are_reminded_once(client, provider_client, booking, advance_time):
     advance_time(booking.start_at - timedelta(hours=1))
 

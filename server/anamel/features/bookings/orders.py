@@ -28,7 +28,7 @@ from anamel.features.bookings.offers import (
     release_emergency_minutes,
     reserve_emergency_minutes,
 )
-from anamel.features.bookings.queries import find_active_call
+from anamel.features.bookings.queries import find_ongoing_call
 from anamel.features.bookings.quotes import get_period, validate_order
 from anamel.features.bookings.settlement import get_purchase_kind
 from anamel.features.bookings.transitions import change_status, close_booking, publish_booking
@@ -101,9 +101,7 @@ def create_booking(
 
 
 def _validate_user(user: User, quote: Quote) -> None:
-    call = find_active_call(user) if quote.mode == BookingMode.INSTANT else None
-    # An appointment can stay interrupted for hours, which must not block an emergency call.
-    if call and not (call.mode == BookingMode.REMOTE and call.disconnected_at):
+    if quote.mode == BookingMode.INSTANT and (call := find_ongoing_call(user)):
         message = f"User {user.id} already has the open call {call.id}"
         raise ConflictError("call_in_progress", message, bookingId=str(call.id))
     unpaid_count = db.session.scalars(

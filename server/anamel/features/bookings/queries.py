@@ -3,14 +3,16 @@ from collections.abc import Sequence
 from enum import StrEnum
 from typing import Any, cast
 
-from sqlalchemy import ColumnElement, and_, not_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, not_, or_, select
 from sqlalchemy.orm import joinedload
 
+from anamel.core.clock import get_current_time
 from anamel.core.database import db
 from anamel.core.errors import NotFoundError
 from anamel.core.pagination import Page, PageQuery, paginate
 from anamel.features.accounts.models import User
 from anamel.features.bookings.models import (
+    EARLY_JOIN_PERIOD,
     IS_OPEN,
     OPEN_STATUSES,
     Booking,
@@ -23,6 +25,11 @@ PARTY_OPTIONS = (joinedload(Booking.user), joinedload(Booking.provider))
 # A booking that occupies its provider now: an open instant call, or any connected call.
 IS_LIVE = and_(
     IS_OPEN, or_(Booking.mode == BookingMode.INSTANT, Booking.status == BookingStatus.IN_CALL)
+)
+# An appointment can stay interrupted for hours, during which its user may need another call.
+_IS_ONGOING = or_(
+    Booking.mode == BookingMode.INSTANT,
+    and_(Booking.status == BookingStatus.IN_CALL, Booking.disconnected_at.is_(None)),
 )
 
 
@@ -41,15 +48,26 @@ def get_participant_booking(user: User, booking_id: uuid.UUID) -> Booking:
     return booking
 
 
-def find_active_call(user: User) -> Booking | None:
-    """Return the call that `user` is paying for, ringing for or in, on either side.
-
-    An interrupted appointment can stay open beside a newer call, and comes after it.
-    """
+def _select_open_bookings(user: User) -> Select[tuple[Booking]]:
     is_provider = and_(Booking.provider_id == user.id, Booking.paid_at.is_not(None))
-    statement = select(Booking).where(IS_LIVE, or_(Booking.user_id == user.id, is_provider))
-    statement = statement.order_by(Booking.disconnected_at.is_not(None), Booking.start_at)
-    return db.session.scalar(statement.options(*PARTY_OPTIONS).limit(1))
+    return select(Booking).where(IS_OPEN, or_(Booking.user_id == user.id, is_provider)).limit(1)
+
+
+def find_ongoing_call(user: User) -> Booking | None:
+    """Return the call that `user` is paying for, ringing for or in, on either side."""
+    return db.session.scalar(_select_open_bookings(user).where(_IS_ONGOING))
+
+
+def find_active_call(user: User) -> Booking | None:
+    """Return the ongoing call, or else the earliest appointment that `user` can join now."""
+    is_joinable = and_(
+        Booking.mode == BookingMode.REMOTE,
+        Booking.status.in_((BookingStatus.CONFIRMED, BookingStatus.IN_CALL)),
+        Booking.start_at <= get_current_time() + EARLY_JOIN_PERIOD,
+    )
+    statement = _select_open_bookings(user).where(or_(_IS_ONGOING, is_joinable))
+    statement = statement.order_by(_IS_ONGOING.desc(), Booking.start_at)
+    return db.session.scalar(statement.options(*PARTY_OPTIONS))
 
 
 def list_open_booking_ids(condition: ColumnElement[bool]) -> Sequence[uuid.UUID]:

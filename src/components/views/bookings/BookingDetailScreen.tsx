@@ -13,8 +13,7 @@ import { QueryState } from '@/src/components/blocks/QueryState';
 import { RatingPrompt } from '@/src/components/blocks/RatingPrompt';
 import { ReportSheet } from '@/src/components/blocks/ReportSheet';
 import { Screen } from '@/src/components/blocks/Screen';
-import { useBooking } from '@/src/hooks/useBooking';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useBooking, useIsProviderOf } from '@/src/hooks/useBooking';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 import { useServerTime } from '@/src/hooks/useServerTime';
 
@@ -51,10 +50,8 @@ export function BookingDetailScreen() {
   const { bookingId } = useRouteParams<'BookingDetail'>();
   const query = useBooking(bookingId);
   const now = useServerTime(2000);
-  const userId = useProfile().data?.id;
   const [isReporting, setIsReporting] = useState(false);
-  const isProvider =
-    userId !== undefined && query.data?.provider?.id === userId;
+  const isProvider = useIsProviderOf(query.data);
   const otherParty = isProvider ? query.data?.user : query.data?.provider;
   const viewProps = { isProvider, now };
 

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
+import { pressControl } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -59,10 +60,6 @@ async function openPrice() {
   await screen.findByText('AED 15.00');
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 beforeEach(async () => {
   ({ api, adapters } = await setUpApp());
   api.addRoute('get', '/providers', () => ({
@@ -84,8 +81,9 @@ afterEach(() => jest.useRealTimers());
 test('a double tap orders once and opens one sheet', async () => {
   await openPrice();
 
-  pressButton('Confirm and pay');
-  pressButton('Confirm and pay');
+  const button = screen.getByRole('button', { name: 'Confirm and pay' });
+  fireEvent.press(button);
+  fireEvent.press(button);
 
   await screen.findByText('Ringing');
   expect(api.findRequests('post', '/bookings')).toHaveLength(1);
@@ -97,7 +95,7 @@ test('a dismissed sheet cancels the payment and says that nothing was charged', 
   setPaymentResult('cancel', { status: 'failed', failureReason: 'cancelled' });
   await openPrice();
 
-  pressButton('Confirm and pay');
+  await pressControl('Confirm and pay');
 
   expect(await screen.findByText(/Nothing was charged/)).toBeOnTheScreen();
 });
@@ -109,7 +107,7 @@ test('a changed price is shown and not paid without a new tap', async () => {
   );
   api.addRoute('post', '/bookings/quote', () => createQuote('second', 0));
 
-  pressButton('Confirm and pay');
+  await pressControl('Confirm and pay');
 
   await screen.findByText(/The price changed/);
   expect(screen.getByText('AED 30.00')).toBeOnTheScreen();
@@ -122,12 +120,12 @@ test('a payment without a result in 45 s stays pending, and a retry resumes it',
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
-  pressButton('Confirm and pay');
+  await pressControl('Confirm and pay');
 
   await act(() => jest.advanceTimersByTimeAsync(PAYMENT_RESULT_TIMEOUT_MS * 2));
   await screen.findByText(/No answer from the bank/);
   setPaymentResult('confirm', { status: 'succeeded' });
-  pressButton('Try again');
+  await pressControl('Try again');
 
   await screen.findByText('Ringing');
   expect(api.findRequests('post', '/bookings')).toHaveLength(1);
@@ -154,8 +152,8 @@ test('an emergency preselects 5 minutes with the first interpreter who can take 
 test('consent given with the order reaches the ring screen', async () => {
   await openPrice();
 
-  fireEvent.press(screen.getByRole('switch', { name: /^Allow recording/ }));
-  pressButton('Confirm and pay');
+  await pressControl(/^Allow recording/, 'switch');
+  await pressControl('Confirm and pay');
 
   await screen.findByText('Ringing');
   expect(navigationRef.getCurrentRoute().params).toEqual({

@@ -1,76 +1,25 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Vibration } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Video from 'lucide-react-native/icons/video';
 
-import {
-  type Booking,
-  fetchActiveCall,
-  isBookingOpen,
-} from '@/src/api/bookings';
+import { fetchActiveCall, isBookingOpen } from '@/src/api/bookings';
 import { Icon } from '@/src/components/atoms/Icon';
 import { Pressable } from '@/src/components/atoms/Pressable';
 import { Text } from '@/src/components/atoms/Text';
-import { getDeviceAdapters } from '@/src/device/adapters';
+import { useIsProviderOf } from '@/src/hooks/useBooking';
 import { useQuery } from '@/src/hooks/useQuery';
 import { useSocketEvent } from '@/src/hooks/useSocketEvent';
-import { useSessionStore } from '@/src/store/sessionStore';
 import { createStyles, sizes, spacing } from '@/src/theme';
 
-import { RING_SECONDS } from './RingCountdown';
+import { RingAlert } from './RingAlert';
 import { useFocusedCallStore } from './focusedCallStore';
 
-const RING_VIBRATION_PATTERN_MS = [0, 800, 600];
 const CALL_ROUTE_NAMES = ['Ring', 'Call'];
-const RING_NOTIFICATION_ID = 'incoming-call';
 
-/** Opens the incoming call, and vibrates until it is unmounted or the ring's time is over. */
-function RingAlert({
-  booking,
-  onOpen,
-}: {
-  booking: Booking;
-  onOpen: () => void;
-}) {
-  const { t } = useTranslation();
-  const startAlert = useEffectEvent(() => {
-    const { localNotifications } = getDeviceAdapters();
-    const remainingMs = booking.deadlineAt
-      ? Date.parse(booking.deadlineAt) - Date.parse(booking.serverTime)
-      : RING_SECONDS * 1000;
-    onOpen();
-    Vibration.vibrate(RING_VIBRATION_PATTERN_MS, true);
-    // The screen and the vibration still announce the call if the notification fails.
-    const showing = localNotifications
-      .showNotification({
-        id: RING_NOTIFICATION_ID,
-        channel: 'rings',
-        channelName: t('incoming.channelName'),
-        title: t(booking.isEmergency ? 'incoming.emergency' : 'incoming.title'),
-        body: booking.user?.name ?? '',
-        timeoutMs: Math.max(remainingMs, 1),
-      })
-      .catch(() => {});
-
-    function stopAlert(): void {
-      clearTimeout(timer);
-      Vibration.cancel();
-      showing
-        .then(() => localNotifications.cancelNotification(RING_NOTIFICATION_ID))
-        .catch(() => {});
-    }
-    const timer = setTimeout(stopAlert, remainingMs);
-    return stopAlert;
-  });
-  useEffect(() => startAlert(), []);
-  return null;
-}
-
-function ReturnBar({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
+function CallBar({ label, onPress }: { label: string; onPress: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -79,17 +28,17 @@ function ReturnBar({ onPress }: { onPress: () => void }) {
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}
     >
       <Icon icon={Video} size={20} color="onDark" />
-      <Text variant="bodyStrong" color="onDark">
-        {t('call.return')}
+      <Text variant="bodyStrong" color="onDark" maxFontSizeMultiplier={1.4}>
+        {label}
       </Text>
     </Pressable>
   );
 }
 
-/** Brings an incoming call over any screen, and offers the way back to a call that is running. */
+/** Brings an incoming call over any screen, and leads to a running call or an open appointment. */
 export function ActiveCallOverlay() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const userId = useSessionStore((state) => state.userId);
   const isCallVisible = useFocusedCallStore(
     (state) => state.bookingId !== null,
   );
@@ -98,6 +47,7 @@ export function ActiveCallOverlay() {
     isCachedOffline: false,
   });
   const booking = query.data?.booking;
+  const isProvider = useIsProviderOf(booking);
 
   useSocketEvent('call:ring', (ringingBooking) =>
     query.setData({ booking: ringingBooking }),
@@ -107,14 +57,24 @@ export function ActiveCallOverlay() {
       // Applied at once, so that the vibration ends with the ring.
       const isOpen = isBookingOpen(updatedBooking);
       void query.setData({ booking: isOpen ? updatedBooking : null });
+      if (!isOpen) {
+        // An appointment may have opened during this call.
+        void query.refresh();
+      }
     } else if (['confirmed', 'in_call'].includes(updatedBooking.status)) {
       void query.refresh();
     }
   });
+  // The last reminder is sent when the appointment opens.
+  useSocketEvent(
+    'notification:new',
+    ({ type }) => type === 'booking_reminder' && query.refresh(),
+  );
 
   if (!booking || booking.status === 'quoted') {
     return null;
   }
+  const isUnstarted = booking.mode === 'remote' && !booking.connectedAt;
   const openCall = () => {
     const params = { bookingId: booking.id };
     const openRoute = navigation
@@ -133,10 +93,15 @@ export function ActiveCallOverlay() {
   };
   return (
     <>
-      {booking.status === 'paid' && booking.provider?.id === userId && (
+      {booking.status === 'paid' && isProvider && (
         <RingAlert key={booking.id} booking={booking} onOpen={openCall} />
       )}
-      {!isCallVisible && <ReturnBar onPress={openCall} />}
+      {!isCallVisible && (
+        <CallBar
+          label={t(isUnstarted ? 'call.joinAppointment' : 'call.return')}
+          onPress={openCall}
+        />
+      )}
     </>
   );
 }

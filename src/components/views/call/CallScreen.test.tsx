@@ -1,7 +1,8 @@
 import { Text, Vibration } from 'react-native';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -35,11 +36,6 @@ const listSentPayloads = (name) =>
 const receiveEvent = (name, payload) =>
   act(async () => api.sockets[0].receiveEvent(name, payload));
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 function changeBooking(changes) {
   booking = { ...booking, ...changes, serverTime: getTime() };
   return booking;
@@ -72,7 +68,7 @@ async function connectCall({ hasRecordingConsent = false } = {}) {
     },
   }));
   await openRoute('Ring');
-  await press(/^Allow recording/, 'switch');
+  await pressControl(/^Allow recording/, 'switch');
   await receiveEvent('booking:update', changeBooking({ status: 'confirmed' }));
   await waitFor(() => expect(listSentPayloads('call:signal')).not.toEqual([]));
   await receiveEvent('call:signal', {
@@ -152,7 +148,7 @@ describe('for the interpreter', () => {
       data: changeBooking({ status: 'confirmed' }),
     }));
 
-    await press('Answer');
+    await pressControl('Answer');
 
     await waitFor(() =>
       expect(listSentPayloads('call:join')[0]).toEqual({
@@ -188,8 +184,8 @@ test('mute and flip reach the local media', async () => {
   await connectCall();
   const [media] = adapters.webrtc.openedMedia;
 
-  await press('Mute');
-  await press('Flip');
+  await pressControl('Mute');
+  await pressControl('Flip');
 
   await screen.findByRole('button', { name: 'Unmute' });
   expect(media.setMicrophoneEnabled).toHaveBeenLastCalledWith(false);
@@ -225,8 +221,8 @@ test('a recording shows as paused from a lost stream server until it resumes', a
 test('stopping the recording withdraws consent and removes the indicator', async () => {
   await connectCall({ hasRecordingConsent: true });
 
-  await press(/^Recording/);
-  await press('Stop recording');
+  await pressControl(/^Recording/);
+  await pressControl('Stop recording');
 
   await waitFor(() => expect(screen.queryByText(/^Recording/)).toBeNull());
   expect(listSentPayloads('call:join').at(-1).consentsToRecording).toBe(false);
@@ -235,10 +231,10 @@ test('stopping the recording withdraws consent and removes the indicator', async
 test('text that was not sent stays in the field', async () => {
   api.addEvent('call:text', () => REFUSAL);
   await connectCall();
-  await press('Type');
+  await pressControl('Type');
 
-  fireEvent.changeText(screen.getByLabelText('Type a message'), 'Insulin');
-  await press('Send');
+  typeText('Type a message', 'Insulin');
+  await pressControl('Send');
 
   await screen.findByText(/The service is down/);
   expect(screen.getByDisplayValue('Insulin')).toBeOnTheScreen();
@@ -261,8 +257,8 @@ test('hanging up closes the camera even when the server is unreachable', async (
   api.addEvent('call:end', () => REFUSAL);
   await connectCall();
 
-  await press('End');
-  await press('End the call');
+  await pressControl('End');
+  await pressControl('End the call');
 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute().name).toBe('Home'),
@@ -310,8 +306,19 @@ describe('an interrupted appointment', () => {
   test("ending it refunds the unused minutes once the interpreter's 30 s are over", async () => {
     await interruptCall(getTime(-60));
 
-    await press('End');
+    await pressControl('End');
 
     await screen.findByText("You get back the minutes you didn't use.");
   });
+});
+
+test('a bar on any screen leads to an appointment once it opens', async () => {
+  await openRoute();
+  changeBooking({ mode: 'remote', status: 'confirmed' });
+  api.addRoute('get', '/bookings/active', () => ({ booking }));
+
+  await receiveEvent('notification:new', { type: 'booking_reminder' });
+  await pressControl('Your session is open. Join');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Call');
 });

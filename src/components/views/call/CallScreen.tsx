@@ -6,9 +6,8 @@ import { useFocusEffect, useRoute } from '@react-navigation/native';
 import { isBookingOpen } from '@/src/api/bookings';
 import { QueryState } from '@/src/components/blocks/QueryState';
 import { Screen } from '@/src/components/blocks/Screen';
-import { useBooking } from '@/src/hooks/useBooking';
+import { useBooking, useIsProviderOf } from '@/src/hooks/useBooking';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
-import { useSessionStore } from '@/src/store/sessionStore';
 
 import { CallSummary } from './CallSummary';
 import { OpenCall } from './OpenCall';
@@ -19,9 +18,9 @@ export function CallScreen() {
   const { t } = useTranslation();
   const { bookingId, consentsToRecording = false } = useRouteParams<'Ring'>();
   const isRingRoute = useRoute().name === 'Ring';
-  const userId = useSessionStore((state) => state.userId);
   const query = useBooking(bookingId);
   const booking = query.data;
+  const isCaller = !useIsProviderOf(booking);
 
   useFocusEffect(
     useCallback(() => {
@@ -40,7 +39,6 @@ export function CallScreen() {
       </Screen>
     );
   }
-  const isCaller = booking.user?.id === userId;
   return isBookingOpen(booking) ? (
     <OpenCall
       key={bookingId}

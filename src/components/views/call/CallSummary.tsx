@@ -14,9 +14,10 @@ import type { Booking } from '@/src/api/bookings';
 import { Button } from '@/src/components/atoms/Button';
 import { Card } from '@/src/components/atoms/Card';
 import { Notice } from '@/src/components/atoms/Notice';
-import { Column, Row } from '@/src/components/atoms/Stack';
+import { Column } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { Illustration } from '@/src/components/blocks/Illustration';
+import { AmountRow } from '@/src/components/blocks/PriceBreakdown';
 import { RatingPrompt } from '@/src/components/blocks/RatingPrompt';
 import { ReportSheet } from '@/src/components/blocks/ReportSheet';
 import { Screen } from '@/src/components/blocks/Screen';
@@ -39,45 +40,30 @@ interface CallSummaryProps {
   isCaller: boolean;
 }
 
-interface LineProps {
-  label: string;
-  value: string;
-  isTotal?: boolean;
-}
-
-function Line({ label, value, isTotal }: LineProps) {
-  const variant = isTotal ? 'label' : 'body';
-  return (
-    <Row gap="sm" justify="space-between">
-      <Text variant={variant}>{label}</Text>
-      <Text variant={variant} align="end">
-        {value}
-      </Text>
-    </Row>
-  );
-}
-
 function Settlement({ booking, isCaller }: CallSummaryProps) {
   const { t } = useTranslation();
   const { billedMinutes, paidAmount, refundedAmount, price } = booking;
   const formatMinutes = (count: number) => t('common.minutes', { count });
   return (
     <Card tint="inset">
-      <Line
+      <AmountRow
         label={t('callSummary.billedTime')}
         value={formatMinutes(billedMinutes ?? 0)}
       />
       {isCaller && price.emergencyMinutes > 0 && (
-        <Line
+        <AmountRow
           label={t('callSummary.freeMinutes')}
           value={formatMinutes(price.emergencyMinutes)}
         />
       )}
       {isCaller && refundedAmount > 0 && (
-        <Line label={t('callSummary.paid')} value={formatPrice(paidAmount)} />
+        <AmountRow
+          label={t('callSummary.paid')}
+          value={formatPrice(paidAmount)}
+        />
       )}
-      <Line
-        isTotal
+      <AmountRow
+        variant="label"
         label={t(isCaller ? 'callSummary.cost' : 'callSummary.earning')}
         value={formatPrice(
           isCaller ? paidAmount - refundedAmount : booking.providerEarning,
