@@ -6,7 +6,9 @@ import {
   openActivity,
   openBookingForm,
   pickSlot,
+  selectInPerson,
 } from './support/bookings';
+import { selectBlock } from './support/calls';
 import { expect, getButton, openApp, test } from './support/fixtures';
 import {
   createPaidBooking,
@@ -32,8 +34,7 @@ test.afterAll(() => switchOffProvider(provider));
 
 async function reviewRemoteBooking(page, t, dayIndex) {
   await openBookingForm(page, t, provider);
-  const name = t('common.minutes', { count: 30 });
-  await page.getByRole('radio', { name, exact: true }).click();
+  await selectBlock(page, t, 30);
   await pickSlot(page, t, dayIndex);
   await getButton(page, t('book.review')).click();
 }
@@ -115,10 +116,7 @@ test('an in-person booking survives a dismissed sheet, and its cancellation is r
   const address = 'مستشفى راشد، العيادة 4';
   await openApp(page, account);
   await openBookingForm(page, t, provider);
-  await page
-    .getByRole('radio', { name: t('booking.mode.in_person') })
-    .last()
-    .click();
+  await selectInPerson(page, t);
   await page.getByLabel(t('book.address')).fill(address);
   await getButton(page, t('book.addPin')).click();
   await page.getByRole('img', { name: t('book.map') }).click();

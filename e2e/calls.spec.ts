@@ -6,10 +6,12 @@ import {
   expectMovingVideo,
   fetchBooking,
   forceIceRestart,
+  joinAppointment,
   launchBrowserForApi,
-  openCall,
+  moveAppointment,
   openInterpreterList,
   openProviderApp,
+  rejoinCall,
   sendCallText,
   setElapsedTime,
   shiftBooking,
@@ -143,23 +145,22 @@ test('two browsers on different API processes see each other, end early and leav
   }
 });
 
-test('an appointment is joined, survives an ICE restart and an app restart, and is extended', async ({
+test('an appointment is joined, survives an ICE restart and a long interruption, and is extended', async ({
   page,
   browser,
   t,
   account,
 }) => {
   provider = createProvider({ accepts_automatically: true });
-  const { id, startAt } = await createPaidBooking(account, provider, {
+  const booking = await createPaidBooking(account, provider, {
     mode: 'remote',
   });
-  shiftBooking(id, (Date.parse(startAt) - Date.now()) / 1000);
+  moveAppointment(booking);
   const providerPage = await openProviderApp(browser, provider);
   await trackPeerConnections(page);
   await openApp(page, account);
   for (const sidePage of [page, providerPage]) {
-    await openCall(sidePage, id);
-    await getButton(sidePage, t('preCall.join')).click();
+    await joinAppointment(sidePage, t);
   }
   await expectMovingVideo(page);
 
@@ -167,13 +168,16 @@ test('an appointment is joined, survives an ICE restart and an app restart, and 
   await expectMovingVideo(page);
 
   await providerPage.reload();
-  await getButton(providerPage, t('call.return')).click();
-  await providerPage.getByText(t('preCall.framing')).waitFor();
-  await getButton(providerPage, t('call.return')).click();
+  await expect
+    .poll(async () => (await fetchBooking(account, booking.id)).providerLostAt)
+    .not.toBeNull();
+  shiftBooking(booking.id, 120);
+  await page.getByText(t('call.note.providerLost')).waitFor();
+  await rejoinCall(providerPage, t);
   await expectMovingVideo(providerPage);
   await expectMovingVideo(page);
 
-  await setElapsedTime(account, id, 29 * 60);
+  await setElapsedTime(account, booking.id, 29 * 60);
   const price = t('common.price', { amount: '5.00' });
   await getButton(page, t('extension.pay', { price })).click();
   await payWithCard(page);

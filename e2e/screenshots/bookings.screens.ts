@@ -1,38 +1,39 @@
+import { pressRow } from '../support/account';
 import { callApi, createAccount } from '../support/accounts';
 import {
-  connectCall,
+  completeCall,
+  fetchNextBooking,
   getBreakdown,
   openActivity,
   openBookingForm,
   pickSlot,
+  selectInPerson,
 } from '../support/bookings';
-import { openInterpreterList, shiftBooking } from '../support/calls';
-import { openConsole } from '../support/console';
+import {
+  moveAppointment,
+  openInterpreterList,
+  selectBlock,
+  shiftBooking,
+} from '../support/calls';
 import { getButton, openApp, test } from '../support/fixtures';
+import { blockApi } from '../support/offline';
 import {
   createPaidBooking,
   dismissPaymentSheet,
   payWithCard,
 } from '../support/payments';
-import {
-  createProvider,
-  createProviders,
-  switchOffProvider,
-} from '../support/providers';
+import { createProviders, removeServices } from '../support/providers';
+import { urls } from '../support/stack';
 
 const ADDRESSES = {
   ar: 'مستشفى راشد، مبنى العيادات، الطابق 2',
   en: 'Rashid Hospital, outpatient building, floor 2',
 };
 
-// The variants share a database, and each one searches for its own provider.
-const FAMILY_NAMES = {
-  'screenshots-ar-light': 'الظاهري',
-  'screenshots-ar-dark': 'الكتبي',
-  'screenshots-en-light': 'المزروعي',
-  'screenshots-en-dark': 'الفلاسي',
-  'screenshots-ar-320': 'القبيسي',
-};
+// The variants share a database, so each test takes its providers off the lists.
+let providers;
+
+test.afterEach(() => Promise.all(providers.map(removeServices)));
 
 function getText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
@@ -45,12 +46,24 @@ test('interpreter now and the emergency call', async ({
   account,
   captureScreen,
 }) => {
+  providers = [];
   await openApp(page, account, language);
+  const listUrl = `${urls.api}/providers?*`;
+  const { promise: failure, resolve: failRequests } = Promise.withResolvers();
+  await page.route(listUrl, (route) => failure.then(() => route.abort()));
+  await openInterpreterList(page, t);
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await captureScreen('interpreter-now-loading');
+  failRequests();
+  await page.getByText(t('common.loadFailed')).waitFor();
+  await captureScreen('interpreter-now-error');
+  await page.route(listUrl, (route) => route.continue());
+  await page.reload();
   await openInterpreterList(page, t);
   await page.getByText(t('interpreterNow.empty')).waitFor();
   await captureScreen('interpreter-now-empty');
 
-  const providers = createProviders(
+  providers = createProviders(
     ...[
       { name: 'نورة السويدي', rating_sum: 627, rating_count: 128 },
       { name: 'خالد منصور', rate: 444, rating_sum: 355, rating_count: 74 },
@@ -66,15 +79,14 @@ test('interpreter now and the emergency call', async ({
 
   await getButton(page, t('providerFilters.title')).click();
   await captureScreen('interpreter-now-filters');
+  await page.getByRole('radio', { name: t('signLanguage.british') }).click();
   await getButton(page, t('providerFilters.apply')).click();
+  await getButton(page, t('providerFilters.clear')).waitFor();
+  await captureScreen('interpreter-now-no-matches');
+  await getButton(page, t('providerFilters.clear')).click();
 
-  const getBlock = (count) =>
-    page.getByRole('radio', {
-      name: t('common.minutes', { count }),
-      exact: true,
-    });
   await getText(page, 'نورة السويدي').click();
-  await getBlock(30).click();
+  await selectBlock(page, t, 30);
   await getBreakdown(page).getByText('60.00').waitFor();
   await captureScreen('interpreter-now-price');
   await getButton(page, t('checkout.pay')).click();
@@ -84,7 +96,7 @@ test('interpreter now and the emergency call', async ({
   await getButton(page, t('common.close')).click();
 
   await getText(page, 'خالد منصور').click();
-  await getBlock(5).click();
+  await selectBlock(page, t, 5);
   await getButton(page, t('checkout.pay')).click();
   await payWithCard(page);
   await page.getByText(t('checkout.declined')).waitFor();
@@ -95,7 +107,12 @@ test('interpreter now and the emergency call', async ({
   await getButton(page, t('emergencyCall.callFree')).click();
   await getBreakdown(page).waitFor();
   await captureScreen('emergency-call-price');
-  await Promise.all(providers.map(switchOffProvider));
+
+  await blockApi(page);
+  await page.reload();
+  await openInterpreterList(page, t);
+  await getText(page, t('common.readOnly')).waitFor();
+  await captureScreen('interpreter-now-offline');
 });
 
 test('book, sessions and payments', async ({
@@ -105,11 +122,12 @@ test('book, sessions and payments', async ({
   account,
   captureScreen,
 }) => {
-  const provider = createProvider({
-    name: `آمنة ${FAMILY_NAMES[test.info().project.name]}`,
+  providers = createProviders({
+    name: 'آمنة الظاهري',
     start_minute: 9 * 60,
     end_minute: 15 * 60,
   });
+  const [provider] = providers;
   await openApp(page, account, language);
   await page.getByRole('button', { name: t('home.book') }).click();
   await getText(page, t('providerCard.rateUnit')).waitFor();
@@ -119,10 +137,7 @@ test('book, sessions and payments', async ({
   await openBookingForm(page, t, provider);
   await pickSlot(page, t);
   await captureScreen('book-slot');
-  await page
-    .getByRole('radio', { name: t('booking.mode.in_person') })
-    .last()
-    .click();
+  await selectInPerson(page, t);
   await pickSlot(page, t);
   await getButton(page, t('book.review')).click();
   await page.getByText(t('book.addressRequired')).waitFor();
@@ -139,12 +154,11 @@ test('book, sessions and payments', async ({
   await page.getByText(t('booking.hint.paid')).waitFor();
   await captureScreen('booking-requested');
 
-  const [visit] = (await callApi(account, 'GET', '/bookings?list=upcoming'))
-    .items;
+  const visit = await fetchNextBooking(account);
   await callApi(provider, 'POST', `/bookings/${visit.id}/accept`);
-  const secondsAhead = (Date.parse(visit.startAt) - Date.now()) / 1000;
-  shiftBooking(visit.id, secondsAhead - 3 * 3600);
+  moveAppointment(visit, 3 * 3600);
   await page.getByText(t('booking.hint.in_person')).waitFor();
+  await captureScreen('booking-confirmed');
   await getButton(page, t('booking.cancel')).click();
   await getButton(page, t('cancelBooking.confirmCharged')).waitFor();
   await captureScreen('booking-cancel-late');
@@ -172,6 +186,13 @@ test('book, sessions and payments', async ({
   await openActivity(page, t, 'Sessions');
   await getText(page, t('booking.status.paid')).waitFor();
   await captureScreen('sessions-upcoming');
+  await page.getByRole('radio', { name: t('sessions.past') }).click();
+  await getText(page, t('booking.status.refunded')).waitFor();
+  await captureScreen('sessions-past');
+  await page.getByRole('button', { name: provider.user.name }).first().click();
+  await page.getByText(t('booking.reason.declined')).waitFor();
+  await captureScreen('booking-declined');
+  await getButton(page, t('common.back')).click();
   await page.getByRole('tab', { name: t('activity.Payments') }).click();
   await getText(page, t('payment.status.refunded')).waitFor();
   await captureScreen('payments-list');
@@ -180,18 +201,17 @@ test('book, sessions and payments', async ({
   await captureScreen('payment-receipt');
 });
 
-test('requests, schedule, earnings and the console', async ({
+test('requests, schedule and earnings', async ({
   page,
-  browser,
   t,
   language,
   account,
   captureScreen,
 }) => {
-  const provider = createProvider({ name: 'لطيفة النعيمي' });
+  providers = createProviders({ name: 'لطيفة النعيمي' });
+  const [provider] = providers;
   const past = await createPaidBooking(account, provider, { mode: 'remote' });
-  connectCall(past.id);
-  shiftBooking(past.id, 30 * 60);
+  await completeCall(account, past.id);
   await createPaidBooking(await createAccount('أحمد سالم'), provider, {
     mode: 'in_person',
     durationMin: 60,
@@ -201,8 +221,9 @@ test('requests, schedule, earnings and the console', async ({
   await openApp(page, provider, language);
   await page.getByRole('tab', { name: t('tabs.account') }).click();
   await getText(page, t('account.ProviderDashboard')).click();
-  const openShortcut = (name) =>
-    getButton(page, t(`providerDashboard.${name}`)).click();
+  const openShortcut = (name) => pressRow(page, t, `providerDashboard.${name}`);
+  await getButton(page, `${t('providerDashboard.requests')} (1)`).waitFor();
+  await captureScreen('provider-dashboard-request');
   await openShortcut('requests');
   await getButton(page, t('requests.accept')).waitFor();
   await captureScreen('provider-requests');
@@ -213,21 +234,15 @@ test('requests, schedule, earnings and the console', async ({
   await openShortcut('schedule');
   await getText(page, t('booking.status.confirmed')).waitFor();
   await captureScreen('provider-schedule');
+  await getText(page, 'أحمد سالم').click();
+  await page.getByText(t('booking.value')).waitFor();
+  await captureScreen('provider-booking');
+  await getButton(page, t('common.back')).click();
   await getButton(page, t('common.back')).click();
   await openShortcut('earnings');
   await getText(page, t('purchase.remote_booking')).waitFor();
   await captureScreen('provider-earnings');
-
-  const consolePage = await openConsole(browser, '/bookings');
-  for (const [name, path] of Object.entries({
-    bookings: '/bookings',
-    booking: `/bookings/${past.id}`,
-    refunds: '/refunds?status=succeeded',
-    payouts: '/payouts',
-    payout: `/payouts/${provider.user.id}`,
-    'emergency-minutes': `/emergency-minutes/${account.user.id}`,
-  })) {
-    await consolePage.goto(path);
-    await captureScreen(`console-${name}`, consolePage);
-  }
+  await page.getByRole('radio', { name: t('earnings.payouts') }).click();
+  await page.getByText(t('earnings.noPayouts')).waitFor();
+  await captureScreen('provider-payouts-empty');
 });

@@ -1,8 +1,11 @@
 import {
   allowRecording,
   callInterpreter,
+  endCall,
   expectMovingVideo,
-  openCall,
+  fetchBooking,
+  joinAppointment,
+  moveAppointment,
   openInterpreterList,
   openProviderApp,
   sendCallText,
@@ -12,10 +15,14 @@ import {
 import { openConsole } from '../support/console';
 import { expect, getButton, openApp, test } from '../support/fixtures';
 import { createPaidBooking } from '../support/payments';
-import { createProvider, switchOffProvider } from '../support/providers';
+import { createProvider, removeServices } from '../support/providers';
 import { setUpCameraFile } from '../support/signing';
 
 setUpCameraFile('call', ['karsl-293']);
+
+let provider;
+
+test.afterEach(() => removeServices(provider));
 
 test('ring, call and summary', async ({
   page,
@@ -26,7 +33,7 @@ test('ring, call and summary', async ({
   captureScreen,
 }) => {
   test.slow();
-  const provider = createProvider({ name: 'شيخة المنصوري' });
+  provider = createProvider({ name: 'شيخة المنصوري' });
   const providerPage = await openProviderApp(browser, provider, language);
   await openApp(page, account, language);
   await openInterpreterList(page, t);
@@ -39,6 +46,8 @@ test('ring, call and summary', async ({
   shiftBooking(missedId, 45);
   await getButton(page, t('ring.pickAnother')).waitFor();
   await captureScreen('ring-no-answer');
+  await providerPage.getByText(t('callSummary.missed')).waitFor();
+  await captureScreen('call-missed', providerPage);
   await getButton(providerPage, t('common.done')).click();
   await getButton(page, t('ring.pickAnother')).click();
 
@@ -64,6 +73,7 @@ test('ring, call and summary', async ({
   await getButton(page, t('call.confirmEnd')).click();
   await page.getByText(t('rating.prompt')).waitFor();
   await captureScreen('call-summary');
+  await providerPage.getByText(t('callSummary.earning')).waitFor();
   await captureScreen('call-summary-provider', providerPage);
 
   await getButton(page, t('report.title')).click();
@@ -71,7 +81,6 @@ test('ring, call and summary', async ({
   await captureScreen('report');
   await getButton(page, t('report.submit')).click();
   await page.getByText(t('report.sent')).waitFor();
-  await switchOffProvider(provider);
   await providerPage.context().close();
 
   const adminPage = await openConsole(browser, '/reports');
@@ -83,30 +92,46 @@ test('ring, call and summary', async ({
   await adminPage.context().close();
 });
 
-test('pre-call check', async ({
+test('an appointment from its waiting room to an interruption', async ({
   page,
+  browser,
   t,
   language,
   account,
   captureScreen,
 }) => {
-  const provider = createProvider({ accepts_automatically: true });
-  const { id, startAt } = await createPaidBooking(account, provider, {
+  provider = createProvider({ accepts_automatically: true });
+  const booking = await createPaidBooking(account, provider, {
     mode: 'remote',
   });
-  shiftBooking(id, (Date.parse(startAt) - Date.now()) / 1000);
+  moveAppointment(booking);
+  await page.context().clearPermissions();
   await openApp(page, account, language);
-  await openCall(page, id);
+  await getButton(page, t('call.joinAppointment')).waitFor();
+  await captureScreen('call-bar');
+  await getButton(page, t('call.joinAppointment')).click();
+  await page.getByText(t('call.camera.denied')).waitFor();
+  await captureScreen('call-camera-denied');
+
+  await page.context().grantPermissions(['camera', 'microphone']);
+  await getButton(page, t('common.retry')).click();
   await expect(getButton(page, t('preCall.join'))).toBeEnabled();
   await captureScreen('call-check');
-
   await getButton(page, t('preCall.join')).click();
   await page.getByRole('timer').waitFor();
   await captureScreen('call-waiting');
 
-  await getButton(page, t('call.end')).click();
-  await page.context().clearPermissions();
-  await openCall(page, id);
-  await page.getByText(t('call.camera.denied')).waitFor();
-  await captureScreen('call-camera-denied');
+  const providerPage = await openProviderApp(browser, provider, language);
+  await joinAppointment(providerPage, t);
+  await expectMovingVideo(page);
+  await providerPage.context().close();
+  await expect
+    .poll(async () => (await fetchBooking(account, booking.id)).providerLostAt)
+    .not.toBeNull();
+  shiftBooking(booking.id, 60);
+  await page.getByText(t('call.note.providerLost')).waitFor();
+  await captureScreen('call-interrupted');
+  await endCall(page, t);
+  await page.getByText(t('callSummary.outcome.connectionLost')).waitFor();
+  await captureScreen('call-summary-interrupted');
 });

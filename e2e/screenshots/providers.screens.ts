@@ -21,12 +21,7 @@ test('provider application', async ({
   );
   await captureScreen('provider-application-pending');
 
-  const adminPage = await openConsole(browser, '/providers');
-  await captureScreen('console-providers', adminPage);
-  await adminPage.goto(`/providers/${account.user.id}/documents`);
-  await captureScreen('console-provider-documents', adminPage);
-  await adminPage.goto(`/providers/${account.user.id}`);
-  await captureScreen('console-provider', adminPage);
+  const adminPage = await openConsole(browser, `/providers/${account.user.id}`);
   await confirmAction(adminPage, 'Reject', {
     Reason: 'صورة الهوية غير واضحة.',
   });
@@ -59,6 +54,13 @@ test('provider dashboard', async ({
   await pressRow(page, t, 'account.blockedUsers');
   await getButton(page, t('blockedUsers.unblock')).waitFor();
   await captureScreen('blocked-users');
+  await getButton(page, t('blockedUsers.unblock')).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('blockedUsers.unblock') })
+    .click();
+  await page.getByText(t('blockedUsers.empty')).waitFor();
+  await captureScreen('blocked-users-empty');
   await goBack();
 
   await pressRow(page, t, 'account.ProviderDashboard');

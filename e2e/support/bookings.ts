@@ -28,6 +28,12 @@ export async function openBookingForm(page, t, provider) {
   await page.getByRole('button', { name: provider.user.name }).click();
 }
 
+export function selectInPerson(page, t) {
+  const name = t('booking.mode.in_person');
+  // The list under the form has the same control.
+  return page.getByRole('radio', { name }).last().click();
+}
+
 /** Picks a time on the day at `dayIndex` of the days that have one. */
 export async function pickSlot(page, t, dayIndex = 3) {
   const getRadios = (name) =>

@@ -71,8 +71,7 @@ export function fetchBooking(account, bookingId) {
 /** From the list of available interpreters, pays for a block. Returns the ringing booking's id. */
 export async function callInterpreter(page, t, account, provider, minutes) {
   await page.getByRole('button', { name: provider.user.name }).click();
-  const name = t('common.minutes', { count: minutes });
-  await page.getByRole('radio', { name, exact: true }).click();
+  await selectBlock(page, t, minutes);
   await getButton(page, t('checkout.pay')).click();
   await payWithCard(page);
   await getButton(page, t('ring.cancel')).waitFor();
@@ -81,6 +80,28 @@ export async function callInterpreter(page, t, account, provider, minutes) {
 
 export function openInterpreterList(page, t) {
   return page.getByRole('button', { name: t('home.interpreterNow') }).click();
+}
+
+/** Moves an appointment so that it starts in `secondsAhead`. */
+export function moveAppointment({ id, startAt }, secondsAhead = 0) {
+  shiftBooking(id, (Date.parse(startAt) - Date.now()) / 1000 - secondsAhead);
+}
+
+export function selectBlock(page, t, minutes) {
+  const name = t('common.minutes', { count: minutes });
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function joinAppointment(page, t) {
+  await getButton(page, t('call.joinAppointment')).click();
+  await getButton(page, t('preCall.join')).click();
+}
+
+/** Goes back into a call after its app was restarted. */
+export async function rejoinCall(page, t) {
+  await getButton(page, t('call.return')).click();
+  await page.getByText(t('preCall.framing')).waitFor();
+  await getButton(page, t('call.return')).click();
 }
 
 export function allowRecording(page, t) {
@@ -126,16 +147,6 @@ export async function sendCallText(page, t, text) {
 export async function endCall(page, t) {
   await getButton(page, t('call.end')).click();
   await getButton(page, t('call.confirmEnd')).click();
-}
-
-/** Opens a booking's call screen the way a pressed notification does. */
-export async function openCall(page, bookingId) {
-  await page.getByRole('tablist').waitFor();
-  const link = JSON.stringify({ screen: 'Call', params: { bookingId } });
-  await page.evaluate(
-    (data) => window.fakeLocalNotifications.pressNotification({ id: '', data }),
-    { notificationId: bookingId, link },
-  );
 }
 
 /** Lists the page's peer connections in `window.peerConnections`. Call it before `openApp`. */

@@ -29,3 +29,10 @@ export function switchOffProvider(provider) {
     isSwitchedOn: false,
   });
 }
+
+/** Takes `provider` off every list of interpreters. */
+export async function removeServices(provider) {
+  for (const type of ['instant', 'remote_booking', 'in_person']) {
+    await callApi(provider, 'DELETE', `/me/provider/services?type=${type}`);
+  }
+}
