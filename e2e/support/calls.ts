@@ -149,6 +149,16 @@ export async function endCall(page, t) {
   await getButton(page, t('call.confirmEnd')).click();
 }
 
+/** Opens a booking's call screen the way a pressed notification does. */
+export async function openCall(page, bookingId) {
+  await page.getByRole('tablist').waitFor();
+  const link = JSON.stringify({ screen: 'Call', params: { bookingId } });
+  await page.evaluate(
+    (data) => window.fakeLocalNotifications.pressNotification({ id: '', data }),
+    { notificationId: bookingId, link },
+  );
+}
+
 /** Lists the page's peer connections in `window.peerConnections`. Call it before `openApp`. */
 export function trackPeerConnections(page) {
   return page.addInitScript(() => {
