@@ -1,3 +1,4 @@
+import { openAccountTab, pressRow } from './support/account';
 import { callApi } from './support/accounts';
 import {
   completeCall,
@@ -8,7 +9,7 @@ import {
   pickSlot,
   selectInPerson,
 } from './support/bookings';
-import { selectBlock } from './support/calls';
+import { fetchBooking, selectBlock } from './support/calls';
 import { expect, getButton, openApp, test } from './support/fixtures';
 import {
   createPaidBooking,
@@ -63,6 +64,8 @@ test('acceptance 01 a first booking shows the full price, the discount and the c
   const { id } = await fetchNextBooking(account);
   await callApi(provider, 'POST', `/bookings/${id}/accept`);
   await expect(page.getByText(t('booking.hint.remote'))).toBeVisible();
+  const [terms] = t('book.freeCancellation', { time: '|' }).split('|');
+  await expect(page.getByText(terms)).toBeVisible();
 });
 
 test('acceptance 02 the booking after a completed one has no discount', async ({
@@ -144,4 +147,24 @@ test('an in-person booking survives a dismissed sheet, and its cancellation is r
   await page.getByRole('tab', { name: t('activity.Payments') }).click();
   await page.getByText(t('payment.status.refunded')).click();
   await expect(page.getByText(t('refund.status.succeeded'))).toBeVisible();
+});
+
+test('an interpreter accepts a request from the dashboard', async ({
+  page,
+  t,
+  account,
+}) => {
+  const booking = await createPaidBooking(account, provider, {
+    mode: 'remote',
+    daysAhead: 20,
+  });
+  await openApp(page, provider);
+  await openAccountTab(page, t);
+  await pressRow(page, t, 'account.ProviderDashboard');
+  await pressRow(page, t, 'providerDashboard.requests');
+
+  await getButton(page, t('requests.accept')).click();
+
+  await page.getByText(t('requests.empty')).waitFor();
+  expect((await fetchBooking(account, booking.id)).status).toBe('confirmed');
 });

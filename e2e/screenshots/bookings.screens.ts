@@ -213,11 +213,15 @@ test('requests, schedule and earnings', async ({
   const [provider] = providers;
   const past = await createPaidBooking(account, provider, { mode: 'remote' });
   await completeCall(account, past.id);
-  await createPaidBooking(await createAccount('أحمد سالم'), provider, {
-    mode: 'in_person',
-    durationMin: 60,
-    address: ADDRESSES[language],
-  });
+  const request = await createPaidBooking(
+    await createAccount('أحمد سالم'),
+    provider,
+    {
+      mode: 'in_person',
+      durationMin: 60,
+      address: ADDRESSES[language],
+    },
+  );
 
   await openApp(page, provider, language);
   await page.getByRole('tab', { name: t('tabs.account') }).click();
@@ -228,7 +232,7 @@ test('requests, schedule and earnings', async ({
   await openShortcut('requests');
   await getButton(page, t('requests.accept')).waitFor();
   await captureScreen('provider-requests');
-  await getButton(page, t('requests.accept')).click();
+  await callApi(provider, 'POST', `/bookings/${request.id}/accept`);
   await page.getByText(t('requests.empty')).waitFor();
   await captureScreen('provider-requests-empty');
   await getButton(page, t('common.back')).click();

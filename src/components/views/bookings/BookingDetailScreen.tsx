@@ -13,6 +13,7 @@ import { QueryState } from '@/src/components/blocks/QueryState';
 import { RatingPrompt } from '@/src/components/blocks/RatingPrompt';
 import { ReportSheet } from '@/src/components/blocks/ReportSheet';
 import { Screen } from '@/src/components/blocks/Screen';
+import { isCancellationFree } from '@/src/helpers/bookingRules';
 import { useBooking, useIsProviderOf } from '@/src/hooks/useBooking';
 import { useRouteParams } from '@/src/hooks/useRouteParams';
 import { useServerTime } from '@/src/hooks/useServerTime';
@@ -20,6 +21,7 @@ import { useServerTime } from '@/src/hooks/useServerTime';
 import { BookingActions } from './BookingActions';
 import { BookingMoney } from './BookingMoney';
 import { BookingStatusHeader } from './BookingStatusHeader';
+import { FreeCancellationLine } from './FreeCancellationLine';
 import { MapPanel } from './MapPanel';
 import { SessionSummary } from './SessionSummary';
 
@@ -91,6 +93,14 @@ export function BookingDetailScreen() {
               name={otherParty?.name ?? t('booking.deletedAccount')}
             />
             <BookingMoney {...viewProps} booking={booking} />
+            {!isProvider &&
+              booking.status === 'confirmed' &&
+              booking.mode !== 'instant' &&
+              isCancellationFree(booking, now) && (
+                <FreeCancellationLine
+                  deadline={booking.freeCancellationUntil}
+                />
+              )}
           </>
         )}
       </QueryState>

@@ -55,7 +55,7 @@ export function OrderSheet({
       ) : (
         <Skeleton height={BREAKDOWN_HEIGHT} />
       )}
-      <Column gap="xxs">{terms}</Column>
+      <Column gap="xs">{terms}</Column>
     </Sheet>
   );
 }

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import type { Pin, Quote, QuoteInput } from '@/src/api/bookings';
 import type { Provider } from '@/src/api/providers';
 import { Notice } from '@/src/components/atoms/Notice';
 import { useServerTime } from '@/src/hooks/useServerTime';
-import { formatDateTime } from '@/src/locale/format';
 
+import { FreeCancellationLine } from './FreeCancellationLine';
 import { IconLine } from './IconLine';
 import { OrderSheet } from './OrderSheet';
 import { SessionSummary } from './SessionSummary';
@@ -19,11 +18,7 @@ function CancellationTerms({ quote }: { quote: Quote }) {
   const now = useServerTime(10_000);
   const deadline = quote.freeCancellationUntil;
   return deadline && now < Date.parse(deadline) ? (
-    <IconLine
-      isSmall
-      icon={RotateCcw}
-      text={t('book.freeCancellation', { time: formatDateTime(deadline) })}
-    />
+    <FreeCancellationLine deadline={deadline} />
   ) : (
     <Notice message={t('book.lateCancellation')} />
   );

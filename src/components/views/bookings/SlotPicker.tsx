@@ -109,7 +109,7 @@ export function SlotPicker({
     <Column gap="xs">
       {days.length > 0 && (
         <>
-          <Text variant="label">{t('book.day')}</Text>
+          <Text variant="captionStrong">{t('book.day')}</Text>
           <ScrollView
             horizontal
             role="radiogroup"
