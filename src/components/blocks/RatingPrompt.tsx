@@ -17,8 +17,14 @@ import { ErrorNotice } from './ErrorNotice';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
+interface RatingPromptProps {
+  booking: Booking;
+  /** Receives the stars before they are sent. */
+  onSelect?: (rating: number) => void;
+}
+
 /** Asks the user of a completed booking for its one rating, and then shows it. */
-export function RatingPrompt({ booking }: { booking: Booking }) {
+export function RatingPrompt({ booking, onSelect }: RatingPromptProps) {
   const { t } = useTranslation();
   const [selectedRating, setSelectedRating] = useState(0);
   const submission = useAction(async () => {
@@ -45,7 +51,10 @@ export function RatingPrompt({ booking }: { booking: Booking }) {
             role="radio"
             aria-checked={starCount === rating}
             aria-label={t('rating.stars', { stars: starCount })}
-            onPress={() => setSelectedRating(starCount)}
+            onPress={() => {
+              setSelectedRating(starCount);
+              onSelect?.(starCount);
+            }}
             style={{ padding: 7 }}
           >
             <Icon

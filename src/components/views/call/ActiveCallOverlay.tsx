@@ -77,18 +77,21 @@ export function ActiveCallOverlay() {
   const isUnstarted = booking.mode === 'remote' && !booking.connectedAt;
   const openCall = () => {
     const params = { bookingId: booking.id };
-    const openRoute = navigation
-      .getState()
-      ?.routes.find(
-        (route) =>
-          CALL_ROUTE_NAMES.includes(route.name) &&
-          (route.params as typeof params).bookingId === booking.id,
-      );
+    const routes = navigation.getState()?.routes ?? [];
+    const callRoutes = routes.filter(({ name }) =>
+      CALL_ROUTE_NAMES.includes(name),
+    );
+    const ownRoute = callRoutes.find(
+      (route) => (route.params as typeof params).bookingId === booking.id,
+    );
+    // An earlier call's summary is replaced, so that summaries do not accumulate in the stack.
+    const isOnSummary =
+      !isCallVisible && callRoutes.some((route) => route === routes.at(-1));
     Keyboard.dismiss();
     navigation.dispatch(
-      openRoute
-        ? StackActions.popTo(openRoute.name, params)
-        : StackActions.push('Call', params),
+      ownRoute
+        ? StackActions.popTo(ownRoute.name, params)
+        : StackActions[isOnSummary ? 'replace' : 'push']('Call', params),
     );
   };
   return (

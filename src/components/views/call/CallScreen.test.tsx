@@ -143,6 +143,37 @@ describe('for the interpreter', () => {
     expect(adapters.localNotifications.cancelNotification).toHaveBeenCalled();
   });
 
+  test('declining returns to the previous screen when the update precedes the acknowledgement', async () => {
+    api.addEvent('call:decline', () => {
+      changeBooking({ status: 'refunded', endReason: 'declined' });
+      api.sockets[0].receiveEvent('booking:update', booking);
+      return { data: booking };
+    });
+
+    await pressControl('Decline');
+
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute().name).toBe('Home'),
+    );
+  });
+
+  test("a new ring replaces a missed call's summary", async () => {
+    const nextBooking = { ...booking, id: 'booking-2' };
+    await receiveEvent(
+      'booking:update',
+      changeBooking({ status: 'refunded', endReason: 'no_answer' }),
+    );
+    await screen.findByText('Missed call');
+
+    await receiveEvent(
+      'call:ring',
+      changeBooking({ ...nextBooking, endReason: null }),
+    );
+
+    await screen.findByRole('button', { name: 'Answer' });
+    expect(navigationRef.getRootState().routes).toHaveLength(2);
+  });
+
   test('an answer joins without consent by default', async () => {
     api.addEvent('call:answer', () => ({
       data: changeBooking({ status: 'confirmed' }),
@@ -321,4 +352,33 @@ test('a bar on any screen leads to an appointment once it opens', async () => {
   await pressControl('Your session is open. Join');
 
   expect(navigationRef.getCurrentRoute().name).toBe('Call');
+});
+
+test('stars that were selected are sent by Done', async () => {
+  api.addRoute('post', '/bookings/{booking_id}/rating', () => booking);
+  changeBooking({ status: 'completed' });
+  await openRoute('Call');
+
+  await pressControl(/^4/, 'radio');
+  await pressControl('Done');
+
+  await waitFor(() =>
+    expect(
+      api.findRequests('post', '/bookings/{booking_id}/rating'),
+    ).toMatchObject([{ body: { rating: 4 } }]),
+  );
+});
+
+test('an appointment whose interpreter is absent offers an instant call', async () => {
+  changeBooking({
+    mode: 'remote',
+    status: 'refunded',
+    endReason: 'provider_absent',
+  });
+
+  await openRoute('Call');
+
+  expect(
+    await screen.findByRole('button', { name: 'Call an interpreter now' }),
+  ).toBeOnTheScreen();
 });

@@ -1,7 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFocusEffect, useRoute } from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 
 import { isBookingOpen } from '@/src/api/bookings';
 import { QueryState } from '@/src/components/blocks/QueryState';
@@ -17,19 +21,33 @@ import { useFocusedCallStore } from './focusedCallStore';
 export function CallScreen() {
   const { t } = useTranslation();
   const { bookingId, consentsToRecording = false } = useRouteParams<'Ring'>();
+  const navigation = useNavigation();
   const isRingRoute = useRoute().name === 'Ring';
   const query = useBooking(bookingId);
   const booking = query.data;
   const isCaller = !useIsProviderOf(booking);
+  const isClosed = booking !== undefined && !isBookingOpen(booking);
+  const hasDeclined = !isCaller && booking?.endReason === 'declined';
 
   useFocusEffect(
     useCallback(() => {
+      if (isClosed) {
+        return undefined;
+      }
       useFocusedCallStore.setState({ bookingId });
       return () =>
         useFocusedCallStore.setState((state) =>
           state.bookingId === bookingId ? { bookingId: null } : state,
         );
-    }, [bookingId]),
+    }, [bookingId, isClosed]),
+  );
+  // An interpreter who declines needs no summary.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasDeclined) {
+        navigation.goBack();
+      }
+    }, [hasDeclined, navigation]),
   );
 
   if (!booking) {
@@ -39,7 +57,9 @@ export function CallScreen() {
       </Screen>
     );
   }
-  return isBookingOpen(booking) ? (
+  return isClosed ? (
+    <CallSummary booking={booking} isCaller={isCaller} />
+  ) : (
     <OpenCall
       key={bookingId}
       booking={booking}
@@ -48,7 +68,5 @@ export function CallScreen() {
       initialConsent={consentsToRecording}
       onBookingChange={query.setData}
     />
-  ) : (
-    <CallSummary booking={booking} isCaller={isCaller} />
   );
 }

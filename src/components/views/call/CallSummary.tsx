@@ -10,7 +10,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Users from 'lucide-react-native/icons/users';
 
-import type { Booking } from '@/src/api/bookings';
+import { type Booking, rateBooking } from '@/src/api/bookings';
 import { Button } from '@/src/components/atoms/Button';
 import { Card } from '@/src/components/atoms/Card';
 import { Notice } from '@/src/components/atoms/Notice';
@@ -77,14 +77,19 @@ export function CallSummary({ booking, isCaller }: CallSummaryProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isReporting, setIsReporting] = useState(false);
+  const [selectedRating, setSelectedRating] = useState<number>();
   const { id, status, mode, isEmergency, paidAmount, refundedAmount } = booking;
   const otherParty = getOtherParty(booking, isCaller);
   const outcome = getOutcome(booking);
   const isCompleted = status === 'completed';
-  const offersAnother =
-    isCaller && mode === 'instant' && outcome !== 'completed';
+  const offersAnother = isCaller && outcome !== 'completed';
+  const anotherKey = isCompleted ? 'callSummary.callAgain' : 'ring.pickAnother';
 
   function leaveSummary(): void {
+    if (selectedRating && booking.rating === null) {
+      // After a failure, Sessions still offers the rating.
+      rateBooking(id, selectedRating).catch(() => {});
+    }
     if (isCaller && mode === 'instant') {
       navigation.dispatch(StackActions.popToTop());
     } else {
@@ -99,9 +104,7 @@ export function CallSummary({ booking, isCaller }: CallSummaryProps) {
           {offersAnother && (
             <Button
               icon={Users}
-              label={t(
-                isCompleted ? 'callSummary.callAgain' : 'ring.pickAnother',
-              )}
+              label={t(mode === 'instant' ? anotherKey : 'callSummary.callNow')}
               onPress={() =>
                 navigation.dispatch(
                   StackActions.popTo('InterpreterNow', { isEmergency }),
@@ -146,7 +149,9 @@ export function CallSummary({ booking, isCaller }: CallSummaryProps) {
           <Notice tone="success" message={t('callSummary.nothingUsed')} />
         )}
         {isCompleted && <Settlement booking={booking} isCaller={isCaller} />}
-        {isCompleted && isCaller && <RatingPrompt booking={booking} />}
+        {isCompleted && isCaller && (
+          <RatingPrompt booking={booking} onSelect={setSelectedRating} />
+        )}
       </Column>
       {otherParty && (
         <>

@@ -73,10 +73,9 @@ export function OpenCall({
     setHasJoined(true);
     await onBookingChange(await emitEvent('call:answer', reference));
   });
-  const declining = useAction(async () => {
-    await emitEvent('call:decline', reference);
-    setPhase('left');
-  });
+  const declining = useAction(async () =>
+    onBookingChange(await emitEvent('call:decline', reference)),
+  );
 
   async function endCall(): Promise<void> {
     // The camera and the connection close first, whatever the server answers.

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** The booking whose call screen the user is looking at. */
+/** The open booking whose call screen has the focus. */
 export const useFocusedCallStore = create<{ bookingId: string | null }>(() => ({
   bookingId: null,
 }));
