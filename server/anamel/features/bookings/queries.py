@@ -48,7 +48,7 @@ def get_participant_booking(user: User, booking_id: uuid.UUID) -> Booking:
     return booking
 
 
-def _select_open_bookings(user: User) -> Select[tuple[Booking]]:
+def _select_open_bookings(user: User) -> Select[Booking]:
     is_provider = and_(Booking.provider_id == user.id, Booking.paid_at.is_not(None))
     return select(Booking).where(IS_OPEN, or_(Booking.user_id == user.id, is_provider)).limit(1)
 

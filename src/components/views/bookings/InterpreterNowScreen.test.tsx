@@ -120,7 +120,8 @@ test('a payment without a result in 45 s stays pending, and a retry resumes it',
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
-  await pressControl('Confirm and pay');
+  // Not pressControl, which would wait for the payment's result.
+  fireEvent.press(screen.getByRole('button', { name: 'Confirm and pay' }));
 
   await act(() => jest.advanceTimersByTimeAsync(PAYMENT_RESULT_TIMEOUT_MS * 2));
   await screen.findByText(/No answer from the bank/);

@@ -364,7 +364,7 @@ test('stars that were selected are sent by Done', async () => {
 
   await waitFor(() =>
     expect(
-      api.findRequests('post', '/bookings/{booking_id}/rating'),
+      api.findRequests('post', `/bookings/${BOOKING_ID}/rating`),
     ).toMatchObject([{ body: { rating: 4 } }]),
   );
 });
