@@ -1,8 +1,12 @@
 import re
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
+import time_machine
 
+from anamel.core.clock import get_current_time
+from anamel.features.enrollments.tasks import recover_certificate_checks
 from tests.academy.factories import LessonFactory, LiveLessonFactory, QuizFactory
 from tests.academy.support import attempt_quiz, complete_lesson, get_enrollment, list_certificates
 
@@ -80,6 +84,22 @@ def test_deleting_the_last_open_item_issues_the_certificate(
     run_tasks()
 
     assert len(list_certificates(client)) == 1
+
+
+def test_lost_certificate_check_is_recovered(
+    client, teacher_client, course, lesson, task_queue, run_tasks
+):
+    quiz = QuizFactory(course=course)
+    complete_lesson(client, lesson)
+    teacher_client.delete(f"/teacher/courses/{course.id}/items/{quiz.id}")
+    task_queue.entries.clear()
+
+    with time_machine.travel(get_current_time() + timedelta(minutes=2)):
+        recover_certificate_checks()
+        run_tasks()
+
+    assert len(list_certificates(client)) == 1
+    assert course.progress_outdated_at is None
 
 
 def test_another_user_cannot_read_a_certificate(client, stranger_client, lesson):

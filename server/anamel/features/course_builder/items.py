@@ -6,7 +6,6 @@ from typing import Any, TypeVar
 
 from anamel.core.database import db
 from anamel.core.errors import ApiError, ConflictError, NotFoundError
-from anamel.core.tasks import enqueue_task
 from anamel.features.accounts.models import User
 from anamel.features.course_builder.courses import (
     delete_unused_media,
@@ -16,7 +15,7 @@ from anamel.features.course_builder.courses import (
 )
 from anamel.features.course_builder.schemas import MAX_ITEM_COUNT
 from anamel.features.courses.models import Course, Lesson, Quiz, QuizQuestion
-from anamel.features.enrollments.tasks import issue_earned_certificates
+from anamel.features.enrollments.tasks import schedule_certificate_check
 from anamel.features.live_lessons.scheduling import notify_cancellation, schedule_lesson
 from anamel.features.media.models import MediaKind
 from anamel.features.media.operations import claim_media
@@ -94,14 +93,15 @@ def save_quiz(
     teacher: User, course_id: uuid.UUID, quiz_id: uuid.UUID, values: dict[str, Any]
 ) -> Course:
     """Replace the quiz's questions. Learners keep their best scores."""
-    quiz = _get_or_build_item(get_course_for_update(teacher, course_id), Quiz, quiz_id)
+    course = get_course_for_update(teacher, course_id)
+    quiz = _get_or_build_item(course, Quiz, quiz_id)
     questions = [
         _build_question(teacher, position, question_values)
         for position, question_values in enumerate(values["questions"])
     ]
     previous_media_ids = [question.media_id for question in quiz.questions]
     if values["pass_mark"] < (quiz.pass_mark or 0):
-        enqueue_task(issue_earned_certificates, str(course_id))
+        schedule_certificate_check(course)
     quiz.title = values["title"]
     quiz.pass_mark = values["pass_mark"]
     quiz.questions = questions
@@ -125,7 +125,7 @@ def delete_item(teacher: User, course_id: uuid.UUID, item_id: uuid.UUID) -> Cour
         delete_submissions_where(Submission.lesson_id == item_id)
     db.session.delete(item)
     delete_unused_media(media_ids)
-    enqueue_task(issue_earned_certificates, str(course_id))
+    schedule_certificate_check(course)
     return get_course(teacher, course_id)
 
 

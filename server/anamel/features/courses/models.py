@@ -112,6 +112,8 @@ class Course(Entity):
     topic: Mapped[CourseTopic] = mapped_column(default=CourseTopic.GENERAL)
     price: Mapped[int]
     published: Mapped[bool] = mapped_column(default=False)
+    # Set from an edit that may complete the course for some learners until they have certificates.
+    progress_outdated_at: Mapped[datetime | None]
 
     teacher: Mapped[User] = relationship(lazy="joined", innerjoin=True)
     lessons: Mapped[list[Lesson]] = relationship(
