@@ -5,6 +5,7 @@ import creditCard from '@iconify-icons/fluent-emoji-flat/credit-card';
 import identificationCard from '@iconify-icons/fluent-emoji-flat/identification-card';
 import microphone from '@iconify-icons/fluent-emoji-flat/microphone';
 import openHands from '@iconify-icons/fluent-emoji-flat/open-hands';
+import raisedHand from '@iconify-icons/fluent-emoji-flat/raised-hand';
 import raisingHands from '@iconify-icons/fluent-emoji-flat/raising-hands';
 import roundPushpin from '@iconify-icons/fluent-emoji-flat/round-pushpin';
 import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
@@ -23,6 +24,7 @@ const TOPICS = [
   ['dictation', microphone],
   ['calls', videoCamera],
   ['contributions', raisingHands],
+  ['personalSigns', raisedHand],
   ['medicalCard', stethoscope],
   ['location', roundPushpin],
   ['documents', identificationCard],
