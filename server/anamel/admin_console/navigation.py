@@ -21,14 +21,21 @@ class Section(StrEnum):
 
 
 @dataclass(frozen=True)
+class WorkQueue:
+    """The rows of a page that wait for an admin, counted in the sidebar and the overview."""
+
+    label: str
+    count_rows: Callable[[], int]
+
+
+@dataclass(frozen=True)
 class NavigationEntry:
     """An item of the module's `navigation` list."""
 
     label: str
     endpoint: str
     section: Section
-    # Counts the rows that wait for an admin, for the sidebar and the overview.
-    count_pending: Callable[[], int] | None = None
+    queue: WorkQueue | None = None
 
 
 @dataclass(frozen=True)
@@ -53,12 +60,12 @@ def list_navigation_entries() -> list[NavigationEntry]:
 
 
 def count_pending_rows() -> dict[str, int]:
-    """Return the result of each entry's `count_pending` by endpoint, queried once per request."""
+    """Return the length of each entry's queue by endpoint, queried once per request."""
     if "pending_counts" not in g:
         g.pending_counts = {
-            entry.endpoint: entry.count_pending()
+            entry.endpoint: entry.queue.count_rows()
             for entry in list_navigation_entries()
-            if entry.count_pending
+            if entry.queue
         }
     counts: dict[str, int] = g.pending_counts
     return counts

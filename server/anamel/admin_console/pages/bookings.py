@@ -12,7 +12,7 @@ from anamel.admin_console.forms import (
     load_query,
 )
 from anamel.admin_console.i18n import N_, _
-from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
+from anamel.admin_console.navigation import NavigationEntry, Section, UserLink, WorkQueue
 from anamel.core.database import db
 from anamel.core.schemas import RequestSchema, TextField
 from anamel.features.bookings import support
@@ -27,7 +27,7 @@ navigation = [
         N_("Disagreements"),
         "bookings.list_disagreements",
         Section.MONEY,
-        support.count_disagreements,
+        WorkQueue(N_("Disagreements"), support.count_disagreements),
     ),
 ]
 user_links = [UserLink(N_("Bookings"), "bookings.list_bookings")]

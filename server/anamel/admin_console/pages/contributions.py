@@ -11,7 +11,7 @@ from anamel.admin_console.forms import (
     load_query,
 )
 from anamel.admin_console.i18n import N_, _
-from anamel.admin_console.navigation import NavigationEntry, Section, UserLink
+from anamel.admin_console.navigation import NavigationEntry, Section, UserLink, WorkQueue
 from anamel.core.database import db
 from anamel.core.schemas import RequestSchema, TextField
 from anamel.features.contributions import review
@@ -27,7 +27,7 @@ navigation = [
         N_("Contributions"),
         "contributions.list_contributions",
         Section.COMMUNITY,
-        count_pending=review.count_awaiting_review,
+        WorkQueue(N_("Clips to review"), review.count_awaiting_review),
     )
 ]
 user_links = [UserLink(N_("Contributions"), "contributions.list_contributions")]

@@ -11,7 +11,7 @@ from anamel.admin_console.forms import (
     load_query,
 )
 from anamel.admin_console.i18n import N_, _
-from anamel.admin_console.navigation import NavigationEntry, Section
+from anamel.admin_console.navigation import NavigationEntry, Section, WorkQueue
 from anamel.core.schemas import RequestSchema, TextField
 from anamel.features.media.models import MediaKind
 from anamel.features.media.urls import create_media_url
@@ -26,7 +26,7 @@ navigation = [
         N_("Providers"),
         "providers.list_providers",
         Section.INTERPRETERS,
-        applications.count_pending_applications,
+        WorkQueue(N_("Applications"), applications.count_pending_applications),
     )
 ]
 

@@ -10,7 +10,7 @@ from anamel.admin_console.forms import (
     load_query,
 )
 from anamel.admin_console.i18n import N_, _
-from anamel.admin_console.navigation import NavigationEntry, Section
+from anamel.admin_console.navigation import NavigationEntry, Section, WorkQueue
 from anamel.core.schemas import RequestSchema
 from anamel.features.payments import refunds
 from anamel.integrations.payment_gateway import RefundStatus
@@ -18,7 +18,10 @@ from anamel.integrations.payment_gateway import RefundStatus
 blueprint = Blueprint("refunds", __name__, url_prefix="/refunds")
 navigation = [
     NavigationEntry(
-        N_("Refunds"), "refunds.list_refunds", Section.MONEY, refunds.count_failed_refunds
+        N_("Refunds"),
+        "refunds.list_refunds",
+        Section.MONEY,
+        WorkQueue(N_("Failed refunds"), refunds.count_failed_refunds),
     )
 ]
 

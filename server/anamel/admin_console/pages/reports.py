@@ -10,14 +10,17 @@ from anamel.admin_console.forms import (
     load_query,
 )
 from anamel.admin_console.i18n import N_, _
-from anamel.admin_console.navigation import NavigationEntry, Section
+from anamel.admin_console.navigation import NavigationEntry, Section, WorkQueue
 from anamel.core.schemas import RequestSchema
 from anamel.features.moderation import operations
 
 blueprint = Blueprint("reports", __name__, url_prefix="/reports")
 navigation = [
     NavigationEntry(
-        N_("Reports"), "reports.list_reports", Section.INTERPRETERS, operations.count_open_reports
+        N_("Reports"),
+        "reports.list_reports",
+        Section.INTERPRETERS,
+        WorkQueue(N_("Open reports"), operations.count_open_reports),
     )
 ]
 

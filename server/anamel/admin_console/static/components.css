@@ -19,7 +19,8 @@
   padding: 16px 24px;
 }
 .statistic strong {
-  font: 700 36px/1.5 var(--heading-font);
+  font: 700 32px/1.5 var(--heading-font);
+  white-space: nowrap;
 }
 .statistic a {
   font-weight: 600;
@@ -36,9 +37,6 @@
 .user-text {
   overflow-wrap: anywhere;
   white-space: pre-line;
-}
-.ltr-text {
-  overflow-wrap: break-word;
 }
 
 .details {
@@ -68,6 +66,9 @@
   border-radius: 16px;
   background: var(--inset);
   overflow-wrap: anywhere;
+}
+.notice a {
+  white-space: nowrap;
 }
 :is(.badge, .notice).brand {
   background: var(--brand-tint);
@@ -111,6 +112,11 @@
   border-color: transparent;
   background: var(--danger-tint);
   color: var(--danger);
+}
+.button.plain {
+  padding: 0;
+  border: 0;
+  text-decoration: underline;
 }
 .button:hover {
   filter: brightness(0.95);
@@ -190,11 +196,19 @@ input[type='checkbox'] {
   width: 20px;
   accent-color: var(--brand);
 }
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+input:placeholder-shown {
+  direction: inherit;
+  text-overflow: ellipsis;
+}
 ::placeholder {
   color: var(--secondary-text);
 }
 [aria-invalid='true'] {
   border: 2px solid var(--danger);
+  outline-color: var(--danger);
 }
 
 dialog {

@@ -15,10 +15,13 @@ main,
 .page-header {
   justify-content: space-between;
 }
-.grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(200px, 45%), 1fr));
+.statistics {
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px;
+}
+.statistics > * {
+  flex: 1 1 130px;
 }
 .columns {
   display: grid;
@@ -111,7 +114,7 @@ main,
 .sidebar .section {
   display: block;
   padding: 12px 16px 2px;
-  color: var(--secondary-text);
+  color: var(--brand);
   font-size: 12px;
   font-weight: 600;
   text-transform: uppercase;
@@ -121,8 +124,9 @@ main,
   flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px;
+  column-gap: 8px;
   padding-inline: 16px;
+  overflow-wrap: anywhere;
 }
 .sidebar .account small {
   width: 100%;

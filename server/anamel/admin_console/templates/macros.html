@@ -11,7 +11,7 @@
 
 {# A phone number, email address or id. #}
 {% macro ltr_text(text) -%}
-  <bdi class="ltr-text" dir="ltr">{{ text or "–" }}</bdi>
+  <bdi dir="ltr">{{ text or "–" }}</bdi>
 {%- endmacro %}
 
 {% macro language_link() %}
@@ -71,7 +71,7 @@
     {% for name, value in request.args.items() if name not in ("search", "user_id", "cursor") %}
       <input type="hidden" name="{{ name }}" value="{{ value }}">
     {% endfor %}
-    <input type="search" name="search" maxlength="254" value="{{ request.args.search }}" aria-label="{{ label }}" placeholder="{{ label }}">
+    <input type="search" name="search" dir="auto" maxlength="254" value="{{ request.args.search }}" aria-label="{{ label }}" placeholder="{{ label }}">
     <button class="button">{{ _("Search") }}</button>
   </form>
 {% endmacro %}

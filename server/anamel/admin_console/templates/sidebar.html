@@ -18,7 +18,7 @@
   </nav>
   <div class="account">
     <small>{{ ui.ltr_text(g.admin_session.admin.email) }}</small>
-    {{ ui.form(url_for("sign_in.sign_out"), _("Sign out"), tone="") }}
+    {{ ui.form(url_for("sign_in.sign_out"), _("Sign out"), tone="plain") }}
     {{ ui.language_link() }}
   </div>
 </div>

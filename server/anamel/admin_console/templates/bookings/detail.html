@@ -39,17 +39,20 @@
       ]) }}
     </section>
     <section class="card">
-      {{ ui.details([
-        (_("Created"), booking.created_at | datetime),
-        (_("Payment received"), booking.paid_at | datetime),
-        (_("User joined"), booking.user_joined_at | datetime),
-        (_("Provider joined"), booking.provider_joined_at | datetime),
-        (_("User connected"), booking.user_connected_at | datetime),
-        (_("Provider connected"), booking.provider_connected_at | datetime),
-        (_("Disconnected"), booking.disconnected_at | datetime),
-        (_("End"), booking.ended_at | datetime),
-        (_("Resolved"), booking.resolved_at | datetime),
-      ]) }}
+      {% set events = [
+        (_("Created"), booking.created_at),
+        (_("Payment received"), booking.paid_at),
+        (_("User joined"), booking.user_joined_at),
+        (_("Provider joined"), booking.provider_joined_at),
+        (_("User connected"), booking.user_connected_at),
+        (_("Provider connected"), booking.provider_connected_at),
+        (_("Disconnected"), booking.disconnected_at),
+        (_("End"), booking.ended_at),
+        (_("Decided by an admin"), booking.resolved_at),
+      ] %}
+      <dl class="details">
+        {% for name, time in events if time %}<dt>{{ name }}</dt><dd>{{ time | datetime }}</dd>{% endfor %}
+      </dl>
     </section>
   </div>
   {% if booking.connected_at %}

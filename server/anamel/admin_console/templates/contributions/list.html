@@ -16,6 +16,8 @@
         {{ ui.badge((contribution.refusal or contribution.rejection_reason) | label, "danger") }}
       {% elif contribution.dictionary_consent %}
         {{ ui.badge(_("May appear in the dictionary"), "brand") }}
+      {% else %}
+        –
       {% endif %}
     </td>
   {% endcall %}

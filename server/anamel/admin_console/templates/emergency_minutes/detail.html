@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% block title %}{{ _("Emergency minutes of %(name)s", name=user.name or _("No name")) }}{% endblock %}
 {% block content %}
-  <div class="grid">
+  <div class="statistics">
     {{ ui.statistic(offers.monthly_minutes_left, _("Monthly minutes left")) }}
     {{ ui.statistic(offers.granted_minutes_left, _("Granted minutes left")) }}
   </div>

@@ -9,7 +9,7 @@
   {% endif %}
 {% endblock %}
 {% block content %}
-  <div class="grid">
+  <div class="statistics">
     {{ ui.statistic(balance.platform_funded_amount | money, _("Platform-funded, %(percent)s%% of gross", percent=balance.platform_funded_percent)) }}
     {{ ui.statistic(balance.gross_amount | money, _("Gross, unpaid")) }}
     {{ ui.statistic(balance.amount | money, _("Unpaid balance")) }}
