@@ -88,15 +88,13 @@ test('notifications and saved items', async ({
     () => (window.fakeLocalNotifications.permission = 'denied'),
   );
   const savedItemsUrl = `${urls.api}/saved-items*`;
-  const heldRequest = Promise.withResolvers();
-  await page.route(savedItemsUrl, async (route) => {
-    await heldRequest.promise;
-    await route.abort();
-  });
+  const heldRoutes = [];
+  await page.route(savedItemsUrl, (route) => void heldRoutes.push(route));
   await getButton(page, t('activity.Saved')).click();
   await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
   await captureScreen('saved-loading');
-  heldRequest.resolve(undefined);
+  await page.route(savedItemsUrl, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await page.getByText(t('common.loadFailed')).waitFor();
   await captureScreen('saved-error');
   await page.unroute(savedItemsUrl);
