@@ -49,3 +49,25 @@ test('a refused dialog reopens with its value and the reason', async ({
     'admin@example.com',
   );
 });
+
+test('the language link turns the open page into Arabic', async ({
+  browser,
+}) => {
+  const page = await openConsole(browser, '/admins');
+
+  await page.getByRole('link', { name: 'العربية' }).click();
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('المشرفون');
+});
+
+test('a narrow window reaches the pages through the menu', async ({
+  browser,
+}) => {
+  const page = await openConsole(browser);
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await getButton(page, 'Menu').click();
+  await page.getByRole('link', { name: 'Police SMS' }).click();
+
+  await expect(page).toHaveURL('/police-sms');
+});

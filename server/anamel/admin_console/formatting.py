@@ -1,4 +1,7 @@
-"""The templates' filters."""
+"""The templates' filters.
+
+Never apply one to a literal: Jinja evaluates that once, in the language of the first request.
+"""
 
 from collections.abc import Iterable
 from datetime import datetime
@@ -13,6 +16,13 @@ FILS_PER_DIRHAM = 100
 LABEL_CONTEXT = "label"
 
 _LEFT_TO_RIGHT_MARK = "\u200e"
+_IRREGULAR_LABELS = {
+    "in_person_booking": "In-person booking",
+    "indo_pakistani": "Indo-Pakistani",
+    "one_sided_connection": "One-sided connection",
+    "quoted": "Awaiting payment",
+    "unified_arabic": "Unified Arabic",
+}
 
 
 def _get_locale() -> Locale:
@@ -45,7 +55,7 @@ def format_receipt_number(payment_id: object) -> str:
 
 def build_label_message(identifier: str) -> str:
     """Turn an identifier such as "in_person" into "In person"."""
-    return identifier.replace("_", " ").capitalize()
+    return _IRREGULAR_LABELS.get(identifier) or identifier.replace("_", " ").capitalize()
 
 
 def format_label(identifier: str) -> str:

@@ -1,16 +1,15 @@
 """URLs that depend on the current request."""
 
-from typing import Any
+from urllib.parse import urlencode
 
 from flask import request, url_for
 
 
 def build_page_url(**changes: str | None) -> str:
     """Return the current URL with `changes` applied to its query string. None removes a key."""
-    arguments: dict[str, Any] = {
-        name: value for name, value in request.args.items() if not name.startswith("_")
-    }
-    return url_for(str(request.endpoint), **{**arguments, **changes, **(request.view_args or {})})
+    arguments = {name: value for name, value in (request.args.to_dict() | changes).items() if value}
+    path = url_for(str(request.endpoint), **(request.view_args or {}))
+    return f"{path}?{urlencode(arguments)}" if arguments else path
 
 
 def get_previous_url() -> str:

@@ -91,6 +91,15 @@ def test_app_code_request_does_not_delay_the_console_code(
     assert is_signed_in(browser)
 
 
+def test_email_code_is_sent_in_the_console_language(browser, admin, run_tasks, outbox):
+    browser.get("/language/ar")
+
+    browser.submit_form("/sign-in", {"email": admin.email})
+    run_tasks()
+
+    assert "رمز" in outbox.list_messages(admin.email)[0].text
+
+
 def test_email_code_alone_does_not_sign_in(browser, admin, pass_email_step):
     pass_email_step(browser, admin.email)
 

@@ -106,6 +106,10 @@ def test_next_page_keeps_the_search(console_client):
     assert str(older_match.id) in console_client.get(html.unescape(next_url)).text
 
 
+def test_page_links_survive_an_unknown_query_parameter(console_client):
+    assert console_client.get("/bookings?endpoint=x&_method=y").status_code == 200
+
+
 def test_identity_document_opens_only_for_a_signed_in_admin(
     console_client, anonymous_console_client, client, user
 ):

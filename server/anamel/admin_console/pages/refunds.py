@@ -34,7 +34,7 @@ class RefundQuerySchema(RequestSchema):
 def list_refunds() -> str:
     status = load_query(RefundQuerySchema)["status"]
     page = refunds.list_refunds(status, get_page_query())
-    return render_template("refunds/list.html", page=page, status=status)
+    return render_template("refunds/list.html", page=page, status=status, statuses=RefundStatus)
 
 
 @blueprint.post("/<uuid:refund_id>/retry")

@@ -173,6 +173,11 @@
   gap: 8px;
 }
 .field-error {
+  align-self: start;
+  padding: 2px 12px;
+  border-radius: 12px;
+  background: var(--danger-tint);
+  font-weight: 600;
   color: var(--danger);
 }
 .search {
@@ -204,7 +209,7 @@ input:placeholder-shown {
   text-overflow: ellipsis;
 }
 ::placeholder {
-  color: var(--secondary-text);
+  color: var(--placeholder);
 }
 [aria-invalid='true'] {
   border: 2px solid var(--danger);

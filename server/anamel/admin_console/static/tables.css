@@ -30,6 +30,16 @@ td a:not(.button):hover {
   text-decoration: underline;
 }
 
+/* A column is never narrower than a name's longest word. */
+@media (width >= 600px) {
+  td .user-text {
+    display: inline-block;
+    max-width: 36ch;
+    overflow-wrap: break-word;
+    text-decoration: inherit;
+  }
+}
+
 /* A narrow window shows each row as a card. console.js copies the headings into `data-label`. */
 @media (width < 600px) {
   thead {

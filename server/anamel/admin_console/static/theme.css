@@ -27,6 +27,7 @@
   --input-border: #8a8c90;
   --text: light-dark(#18191b, #fbfbfb);
   --secondary-text: light-dark(#4b4c4f, #e6e8ec);
+  --placeholder: light-dark(#6d6d6d, #a6a6a6);
   --brand: light-dark(#0063af, #36a9e0);
   --brand-tint: light-dark(#dceefb, #042f44);
   --brand-surface: light-dark(#f3fbff, #13262f);

@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% block title %}{{ _("Refunds") }}{% endblock %}
 {% block content %}
-  {{ ui.filter_tabs("status", ["failed", "pending", "succeeded"] | options, status) }}
+  {{ ui.filter_tabs("status", statuses | options, status) }}
   {% call(refund) ui.table([_("Date"), _("For"), _("Amount"), _("Reason"), _("Gateway payment"), _("Status")], page.items, _("No refunds here. Start a refund from its booking or its course purchase.")) %}
     <td class="nowrap">{{ refund.created_at | datetime }}</td>
     <td>
