@@ -11,6 +11,7 @@ import {
   submitSign,
   unpublishCourse,
   uploadVideo,
+  waitForVideos,
 } from '../support/academy';
 import { callApi } from '../support/accounts';
 import { expect, getButton, test } from '../support/fixtures';
@@ -99,6 +100,7 @@ test('a learner in a course', async ({
   await getRow(page, firstLesson.title).click();
   await getRow(page, t('submission.status.reviewed')).click();
   await getButton(page, t('submission.enlarge')).waitFor();
+  await waitForVideos(page);
   await captureScreen('academy-feedback');
 
   await getButton(page, t('submission.enlarge')).click();
@@ -112,12 +114,14 @@ test('a learner in a course', async ({
   await goBack(page, t);
   await getRow(page, t('submission.status.submitted')).click();
   await getVisibleText(page, t('submission.waiting')).waitFor();
+  await waitForVideos(page);
   await captureScreen('academy-feedback-waiting');
 
   await goBack(page, t);
   await goBack(page, t);
   await getButton(page, t('course.continue.recorded')).click();
-  await getButton(page, t('lesson.watchFirst')).waitFor();
+  await getVisibleText(page, t('lesson.watchFirst')).waitFor();
+  await waitForVideos(page);
   await captureScreen('academy-lesson');
 
   await getRow(page, t('practice.title')).click();
@@ -146,6 +150,7 @@ test('a learner in a course', async ({
   await goBack(page, t);
   await getRow(page, 'اختبار قصير').click();
   await page.getByRole('radio', { name: 'شكراً' }).click();
+  await waitForVideos(page);
   await captureScreen('academy-quiz');
 
   await answerQuiz(page, t, ['شكراً', 'إلى الأرض']);
@@ -154,6 +159,7 @@ test('a learner in a course', async ({
 
   await getRow(page, 'ما معنى هذه الإشارة؟').click();
   await page.getByRole('dialog').waitFor();
+  await waitForVideos(page);
   await captureScreen('academy-quiz-answer');
 
   await getButton(page, t('common.close')).click();

@@ -9,6 +9,7 @@ import {
   openAcademy,
   openCourse,
   unpublishCourse,
+  waitForVideos,
 } from '../support/academy';
 import { callApi } from '../support/accounts';
 import { getButton, test } from '../support/fixtures';
@@ -126,8 +127,9 @@ test('the academy without the teacher', async ({
   await captureScreen('academy-course-unavailable');
 
   await getButton(page, t('course.continue.recorded')).click();
-  await getButton(page, t('lesson.watchFirst')).waitFor();
+  await getVisibleText(page, t('lesson.watchFirst')).waitFor();
   await notice.scrollIntoViewIfNeeded();
+  await waitForVideos(page);
   await captureScreen('academy-lesson-unavailable');
 
   await goBack(page, t);

@@ -11,6 +11,7 @@ import {
   openTeacherSection,
   submitSign,
   unpublishCourse,
+  waitForVideos,
 } from '../support/academy';
 import { callApi, createAccount } from '../support/accounts';
 import { getButton, test } from '../support/fixtures';
@@ -126,6 +127,7 @@ test('a teacher with learners', async ({
 
   await getRow(page, lesson.title).click();
   await getButton(page, t('feedback.send')).waitFor();
+  await waitForVideos(page);
   await captureScreen('academy-teacher-feedback');
 
   await goBack(page, t);

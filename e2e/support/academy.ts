@@ -150,8 +150,22 @@ export async function pickVideo(page, t, file = getVideoPath()) {
   await (await fileChooser).setFiles(file);
 }
 
+/** Waits until each visible video has a frame to show. */
+export async function waitForVideos(page) {
+  const videos = page.locator('video').filter({ visible: true });
+  await videos.first().waitFor();
+  await expect
+    .poll(() =>
+      videos.evaluateAll((elements) =>
+        elements.every(({ readyState }) => readyState >= 2),
+      ),
+    )
+    .toBe(true);
+}
+
 export async function watchAndCompleteLesson(page, t) {
-  await expect(getButton(page, t('lesson.watchFirst'))).toBeDisabled();
+  await getVisibleText(page, t('lesson.watchFirst')).waitFor();
+  await expect(getButton(page, t('lesson.complete'))).toHaveCount(0);
   await getButton(page, t('videoPlayer.play')).click();
   await getButton(page, t('lesson.complete')).click();
 }

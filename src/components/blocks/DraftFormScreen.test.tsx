@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { object, string } from 'yup';
 import { create } from 'zustand';
 
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -44,10 +45,6 @@ async function openForm() {
   act(() => navigationRef.navigate('Form'));
 }
 
-function typeName(name) {
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-}
-
 beforeEach(async () => {
   await setUpApp();
   draft = undefined;
@@ -57,10 +54,10 @@ beforeEach(async () => {
 
 test('typing the saved value again deletes the draft', async () => {
   await openForm();
-  typeName('Typed');
+  typeText('Name', 'Typed');
   expect(draft).toEqual({ name: 'Typed' });
 
-  typeName('Saved');
+  typeText('Name', 'Saved');
 
   expect(draft).toBeUndefined();
 });
@@ -69,7 +66,7 @@ test('discarding a restored draft shows the saved values', async () => {
   draft = { name: 'Typed' };
   await openForm();
 
-  fireEvent.press(screen.getByLabelText('Discard'));
+  await pressControl('Discard');
 
   expect(await screen.findByDisplayValue('Saved')).toBeOnTheScreen();
   expect(draft).toBeUndefined();
@@ -86,7 +83,7 @@ test('an untouched form follows the saved values', async () => {
 
 test('an edited form keeps its input when the saved values change', async () => {
   await openForm();
-  typeName('Typed');
+  typeText('Name', 'Typed');
 
   act(() => useSavedValues.setState({ name: 'Synced' }));
 
@@ -95,9 +92,9 @@ test('an edited form keeps its input when the saved values change', async () => 
 
 test('an invalid form is not saved', async () => {
   await openForm();
-  typeName('');
+  typeText('Name', '');
 
-  fireEvent.press(screen.getByLabelText('Save'));
+  await pressControl('Save');
 
   await screen.findByText(/Some details aren't right/);
   expect(saveValues).not.toHaveBeenCalled();
@@ -107,7 +104,8 @@ test('a save that ends after going back leaves no second screen', async () => {
   let finishSave;
   saveValues.mockReturnValue(new Promise((resolve) => (finishSave = resolve)));
   await openForm();
-  typeName('Typed');
+  typeText('Name', 'Typed');
+  // pressControl would wait for the save.
   fireEvent.press(screen.getByLabelText('Save'));
   await waitFor(() => expect(saveValues).toHaveBeenCalled());
   act(() => navigationRef.goBack());

@@ -69,4 +69,5 @@ test('the chat has no message field', async () => {
 
   await screen.findByText("You can't message Khalid now.");
   expect(screen.queryByLabelText('Write a message')).toBeNull();
+  expect(await screen.findByText('No messages')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ import { showToast } from '@/src/store/toastStore';
 
 import { CourseHero } from '../shared/CourseHero';
 import { QueryScreen } from '../shared/QueryScreen';
-import { formatCoursePrice } from '../shared/outline';
+import { formatCoursePrice } from '../shared/coursePrice';
 import { OutlineEditor } from './OutlineEditor';
 import { PublicationBadge } from './PublicationBadge';
 

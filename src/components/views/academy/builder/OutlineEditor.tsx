@@ -156,7 +156,11 @@ export function OutlineEditor({
           isOpen
           onClose={() => setItemToDelete(undefined)}
           title={t('builder.deleteItem', { title: itemToDelete.title })}
-          message={t('builder.deleteItemMessage')}
+          message={t(
+            itemToDelete.kind === 'live'
+              ? 'builder.deleteLiveMessage'
+              : 'builder.deleteItemMessage',
+          )}
           confirmLabel={t('common.delete')}
           isDestructive
           onConfirm={async () =>

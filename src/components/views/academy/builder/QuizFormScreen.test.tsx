@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/dev/fakes/jest/FakeApi';
+import { pressControl, typeText } from '@/dev/testing/interactions';
 import {
   navigationRef,
   renderScreens,
@@ -21,14 +22,11 @@ async function openForm() {
 }
 
 async function fillForm() {
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Greetings');
-  fireEvent.changeText(screen.getByLabelText('Question text'), 'Which?');
-  fireEvent.changeText(screen.getByLabelText('Answer 1'), 'Hello');
-  fireEvent.changeText(screen.getByLabelText('Answer 2'), 'Thanks');
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByLabelText(name));
+  await screen.findByLabelText('Title');
+  typeText('Title', 'Greetings');
+  typeText('Question text', 'Which?');
+  typeText('Answer 1', 'Hello');
+  typeText('Answer 2', 'Thanks');
 }
 
 function getSaveRequests() {
@@ -44,14 +42,14 @@ beforeEach(async () => {
 });
 
 test('a question without a right answer is not sent', async () => {
-  pressButton('Save');
+  await pressControl('Save');
 
   await screen.findByText('Tick the right answer');
   expect(getSaveRequests()).toEqual([]);
 });
 
 test('a form that was left reopens with its draft', async () => {
-  pressButton('Add an answer');
+  await pressControl('Add an answer');
   screen.unmount();
 
   await openForm();
@@ -64,13 +62,13 @@ test('a failed save keeps the draft, and its retry names the same quiz', async (
   api.addRoute('put', SAVE_PATH, () =>
     createErrorResponse(503, 'service_unavailable'),
   );
-  pressButton('Answer 2 is right');
-  pressButton('Save');
+  await pressControl('Answer 2 is right', 'radio');
+  await pressControl('Save');
   await screen.findByText(/service is down/);
   screen.unmount();
 
   await openForm();
-  fireEvent.press(await screen.findByLabelText('Save'));
+  await pressControl('Save');
 
   await waitFor(() => expect(getSaveRequests()).toHaveLength(2));
   const [first, second] = getSaveRequests();
@@ -81,10 +79,10 @@ test('a failed save keeps the draft, and its retry names the same quiz', async (
 });
 
 test('a saved form leaves no draft', async () => {
-  pressButton('Answer 2 is right');
+  await pressControl('Answer 2 is right', 'radio');
   expect(readDraft('quiz/course')).toBeDefined();
 
-  pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(readDraft('quiz/course')).toBeUndefined());
 });

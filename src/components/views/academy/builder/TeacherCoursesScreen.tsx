@@ -13,7 +13,7 @@ import { Screen } from '@/src/components/blocks/Screen';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 
 import { TopicTile } from '../shared/TopicTile';
-import { formatCoursePrice } from '../shared/outline';
+import { formatCoursePrice } from '../shared/coursePrice';
 import { PublicationBadge } from './PublicationBadge';
 
 export function TeacherCoursesScreen() {

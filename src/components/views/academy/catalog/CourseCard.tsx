@@ -13,7 +13,7 @@ import { Text } from '@/src/components/atoms/Text';
 
 import { TeacherName } from '../shared/TeacherName';
 import { TopicTile } from '../shared/TopicTile';
-import { formatCoursePrice } from '../shared/outline';
+import { formatCoursePrice } from '../shared/coursePrice';
 
 export function CourseCard({ summary }: { summary: CourseSummary }) {
   const { t } = useTranslation();

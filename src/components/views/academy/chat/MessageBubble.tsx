@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
-import { ApiError } from '@/src/api/errors';
+import { ApiError, isUnreachableError } from '@/src/api/errors';
 import { Icon } from '@/src/components/atoms/Icon';
 import { IconButton } from '@/src/components/atoms/IconButton';
 import { Column, Row } from '@/src/components/atoms/Stack';
@@ -19,10 +19,17 @@ import type { ChatRow } from './useChatRows';
 
 function Failure({ messageId, code }: { messageId: string; code: string }) {
   const { t } = useTranslation();
+  const error = new ApiError({ code, message: code });
+  // The outbox is sent again at each reconnection.
+  const isWaiting = isUnreachableError(error);
   return (
     <Row gap="xxs">
-      <Text role="alert" variant="caption" color="danger">
-        {getErrorMessage(new ApiError({ code, message: code }))}
+      <Text
+        role="alert"
+        variant="caption"
+        color={isWaiting ? 'secondaryText' : 'danger'}
+      >
+        {isWaiting ? t('chat.waiting') : getErrorMessage(error)}
       </Text>
       <IconButton
         icon={RotateCw}

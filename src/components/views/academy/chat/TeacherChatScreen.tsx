@@ -128,7 +128,12 @@ export function TeacherChatScreen() {
       <QueryState query={history}>
         {() =>
           rows.length === 0 ? (
-            <EmptyState emoji={speechBalloon} title={t('chat.empty')} />
+            <EmptyState
+              emoji={speechBalloon}
+              title={t(
+                thread?.isTeacherUnavailable ? 'chat.noMessages' : 'chat.empty',
+              )}
+            />
           ) : (
             // FlashList cannot be inverted, which is what keeps a chat at its newest message.
             <FlatList

@@ -36,7 +36,7 @@ function ThreadCard({ thread }: { thread: ChatThreadSummary }) {
             {thread.lastMessageText}
           </Text>
           <Text variant="tab" color="secondaryText" numberOfLines={1}>
-            {thread.courseTitle} · {formatRelativeTime(thread.lastMessageAt)}
+            {formatRelativeTime(thread.lastMessageAt)} · {thread.courseTitle}
           </Text>
         </Column>
         <UnreadCount count={thread.unreadCount} />

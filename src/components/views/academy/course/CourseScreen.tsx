@@ -23,7 +23,8 @@ import { CourseHero } from '../shared/CourseHero';
 import { ItemIcon } from '../shared/ItemIcon';
 import { QueryScreen } from '../shared/QueryScreen';
 import { TeacherUnavailableNotice } from '../shared/TeacherUnavailableNotice';
-import { type OutlineItem, formatCoursePrice } from '../shared/outline';
+import { formatCoursePrice } from '../shared/coursePrice';
+import { type OutlineItem } from '../shared/outline';
 import { EnrollmentSheet } from './EnrollmentSheet';
 import { buildProgressItems, findNextItem } from './courseProgress';
 

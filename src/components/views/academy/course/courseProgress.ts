@@ -1,11 +1,8 @@
 import type { CourseDetail } from '@/src/api/courses';
 import { i18n } from '@/src/locale/i18n';
 
-import {
-  type OutlineItem,
-  buildOutline,
-  getScorePercent,
-} from '../shared/outline';
+import { type OutlineItem, buildOutline } from '../shared/outline';
+import { getScorePercent } from '../shared/quizScore';
 
 export interface ProgressItem extends OutlineItem {
   isDone: boolean;

@@ -78,6 +78,22 @@ function LessonContent({ detail, onChange }: LessonContentProps) {
     }
   });
 
+  function renderCompletion() {
+    if (isCompleted) {
+      return <Notice tone="success" message={t('lesson.completed')} />;
+    }
+    return isWatched ? (
+      <Button
+        icon={Check}
+        label={t('lesson.complete')}
+        isLoading={completion.isPending}
+        onPress={() => completion.run()}
+      />
+    ) : (
+      <Notice tone="brand" message={t('lesson.watchFirst')} />
+    );
+  }
+
   return (
     <Screen
       title={lesson.title}
@@ -93,18 +109,7 @@ function LessonContent({ detail, onChange }: LessonContentProps) {
       footer={
         <>
           <ErrorNotice error={completion.error ?? saving.error} />
-          {isCompleted ? (
-            <Notice tone="success" message={t('lesson.completed')} />
-          ) : (
-            <Button
-              icon={isWatched ? Check : undefined}
-              variant={isWatched ? 'primary' : 'neutral'}
-              label={t(isWatched ? 'lesson.complete' : 'lesson.watchFirst')}
-              disabled={!isWatched}
-              isLoading={completion.isPending}
-              onPress={() => completion.run()}
-            />
-          )}
+          {renderCompletion()}
         </>
       }
     >

@@ -23,16 +23,18 @@ const PHASE_TONES = {
 
 export function LiveSummary({ lesson }: { lesson: LiveLesson }) {
   const { t } = useTranslation();
-  const { liveAt, phase, freeSeatCount } = lesson;
+  const { liveAt, phase, freeSeatCount, isTeacherUnavailable } = lesson;
   return (
     <>
       <Card tint="accentTint" gap="sm">
         <Row gap="sm">
           <Column grow align="flex-start" gap="xxs">
-            <Badge
-              tone={PHASE_TONES[phase]}
-              label={t(`liveLesson.phase.${phase}`)}
-            />
+            {!isTeacherUnavailable && (
+              <Badge
+                tone={PHASE_TONES[phase]}
+                label={t(`liveLesson.phase.${phase}`)}
+              />
+            )}
             <Text variant="subheading">{formatDate(liveAt)}</Text>
             <Text>
               {formatTime(liveAt)} ·{' '}
@@ -44,7 +46,7 @@ export function LiveSummary({ lesson }: { lesson: LiveLesson }) {
         </Row>
         {!!lesson.description && <Text>{lesson.description}</Text>}
       </Card>
-      {phase !== 'ended' && (
+      {phase !== 'ended' && !isTeacherUnavailable && (
         <Card>
           <Text variant="label">
             {t('liveLesson.freeSeats', { count: freeSeatCount })}

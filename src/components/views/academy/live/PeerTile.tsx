@@ -41,7 +41,12 @@ export function PeerTile({ peer, size, onPress }: PeerTileProps) {
           <Column grow role="status" gap="xxs" align="center" justify="center">
             <Avatar name={name} size={isThumbnail ? 32 : 64} />
             {!isThumbnail && (
-              <Text variant="caption" color="onDark" align="center">
+              <Text
+                variant="caption"
+                color="onDark"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
                 {t(`liveRoom.status.${status}`)}
               </Text>
             )}

@@ -32,7 +32,7 @@ const VERDICT_TONES = {
 
 type Verdict = keyof typeof VERDICT_TONES;
 
-function judgeSegment(segment: TranslationSegment, signId: string): Verdict {
+function classifySegment(segment: TranslationSegment, signId: string): Verdict {
   if (isUncertain(segment)) {
     return 'uncertain';
   }
@@ -66,7 +66,7 @@ export function PracticeRound({
     mode: sign?.category === 'letters' ? 'letters' : 'words',
     hasIdlePreview: true,
     onSegment(segment) {
-      const verdict = judgeSegment(segment, signId);
+      const verdict = classifySegment(segment, signId);
       const isRecognised = verdict === 'recognised';
       setAttempt({ verdict, text: isRecognised ? title : segment.text });
       if (isRecognised) {
@@ -75,6 +75,7 @@ export function PracticeRound({
       }
     },
   });
+  const isUsable = capture.isRunning || capture.canStart;
 
   function skipSign(): void {
     setAttempt({ verdict: 'none' });
@@ -86,18 +87,20 @@ export function PracticeRound({
       title={t('practice.title')}
       footer={
         <>
-          <Notice
-            tone={VERDICT_TONES[attempt.verdict]}
-            message={t(`practice.verdict.${attempt.verdict}`, {
-              text: attempt.text,
-            })}
-          />
+          {isUsable && (
+            <Notice
+              tone={VERDICT_TONES[attempt.verdict]}
+              message={t(`practice.verdict.${attempt.verdict}`, {
+                text: attempt.text,
+              })}
+            />
+          )}
           <Row gap="xs" align="stretch">
             <Button
               grow
               icon={capture.isRunning ? undefined : Hand}
               label={t(capture.isRunning ? 'practice.stop' : 'practice.start')}
-              disabled={!capture.isRunning && !capture.canStart}
+              disabled={!isUsable}
               onPress={capture.isRunning ? capture.stop : capture.start}
             />
             <Button

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   addFakeStreamServer,
   createSegment,
 } from '@/dev/fakes/jest/translation';
+import { pressControl } from '@/dev/testing/interactions';
 import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
 
 import { SignPracticeScreen } from './SignPracticeScreen';
@@ -25,7 +26,7 @@ beforeEach(async () => {
     { signIds: ['test-father', 'test-mother'] },
   );
   await screen.findByText('father');
-  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  await pressControl('Start');
 });
 
 test('a recognised sign moves on to the next one', async () => {
@@ -53,7 +54,7 @@ test('a skipped sign is left out of the count', async () => {
   await stream.sendSegment(createSegment('father'));
   await screen.findByText('mother');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
+  await pressControl('Skip');
 
   expect(await screen.findByText('We recognised 1 of 2')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { Text } from '@/src/components/atoms/Text';
 import { VideoPlayer } from '@/src/components/blocks/VideoPlayer';
 import { radii, useTheme } from '@/src/theme';
 
-const MEDIA_HEIGHT = 220;
+const MEDIA_ASPECT_RATIO = 5 / 4;
 
 interface QuestionPromptProps {
   question: Quiz['questions'][number];
@@ -28,7 +28,7 @@ export function QuestionPrompt({
           cachePolicy="memory"
           contentFit="contain"
           style={{
-            height: MEDIA_HEIGHT,
+            aspectRatio: MEDIA_ASPECT_RATIO,
             borderRadius: radii.panel,
             backgroundColor: colors.inset,
           }}
@@ -38,7 +38,7 @@ export function QuestionPrompt({
         <VideoPlayer
           source={media}
           isAutoPlaying
-          videoStyle={{ height: MEDIA_HEIGHT }}
+          videoStyle={{ aspectRatio: MEDIA_ASPECT_RATIO }}
         />
       )}
     </>

@@ -35,9 +35,13 @@ interface QuizAttemptProps {
 
 export function QuizAttempt({ quiz, onChanged, onGraded }: QuizAttemptProps) {
   const { t } = useTranslation();
-  const [index, setIndex] = useState(0);
   const [answers = {}, setAnswers] = useDraft<Answers>(`answers/${quiz.id}`);
   const { questions } = quiz;
+  // An interrupted attempt resumes at its last answer.
+  const answeredIds = questions
+    .map(({ id }) => id)
+    .filter((id) => id in answers);
+  const [index, setIndex] = useState(Math.max(answeredIds.length - 1, 0));
 
   const grading = useAction(async () => {
     try {

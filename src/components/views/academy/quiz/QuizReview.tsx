@@ -19,7 +19,7 @@ import { Text } from '@/src/components/atoms/Text';
 import { Screen } from '@/src/components/blocks/Screen';
 import { Sheet } from '@/src/components/blocks/Sheet';
 
-import { getScorePercent } from '../shared/outline';
+import { getScorePercent } from '../shared/quizScore';
 import { QuestionPrompt } from './QuestionPrompt';
 import type { Answers } from './QuizAttempt';
 

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import Check from 'lucide-react-native/icons/check';
 
 import { Icon } from '@/src/components/atoms/Icon';
@@ -18,10 +20,15 @@ interface ItemIconProps {
 }
 
 export function ItemIcon({ kind, state = 'open' }: ItemIconProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { foreground, background } = APPEARANCES[state];
   return (
     <Column
+      {...(state === 'done' && {
+        role: 'img',
+        'aria-label': t('attendance.done'),
+      })}
       align="center"
       justify="center"
       style={{

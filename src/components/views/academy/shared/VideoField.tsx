@@ -15,7 +15,6 @@ import { Notice } from '@/src/components/atoms/Notice';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
 import { VideoPlayer } from '@/src/components/blocks/VideoPlayer';
-import { formatDuration } from '@/src/helpers/duration';
 
 import {
   MAX_SECONDS_BY_KIND,
@@ -44,6 +43,13 @@ export function VideoField({
   const navigation = useNavigation();
   const requestId = useId();
   const label = t(`videoField.${kind}`);
+  const seconds = MAX_SECONDS_BY_KIND[kind];
+  const limitText =
+    seconds > 60
+      ? t('videoField.limit', {
+          duration: t('common.minutes', { count: seconds / 60 }),
+        })
+      : t('videoField.limitSeconds', { seconds });
 
   useEffect(() => {
     recordingListeners.set(requestId, (media) => onChange(media.id));
@@ -61,11 +67,7 @@ export function VideoField({
         <Column grow>
           <Text variant="bodyStrong">{label}</Text>
           <Text variant="caption" color={value ? 'success' : 'secondaryText'}>
-            {value
-              ? t('videoField.uploaded')
-              : t('videoField.limit', {
-                  duration: formatDuration(MAX_SECONDS_BY_KIND[kind]),
-                })}
+            {value ? t('videoField.uploaded') : limitText}
           </Text>
         </Column>
         {!!value && (

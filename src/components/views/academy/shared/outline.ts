@@ -3,8 +3,8 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Play from 'lucide-react-native/icons/play';
 import Radio from 'lucide-react-native/icons/radio';
 
-import type { Course, CourseDetail } from '@/src/api/courses';
-import { formatDateTime, formatPrice } from '@/src/locale/format';
+import type { CourseDetail } from '@/src/api/courses';
+import { formatDateTime } from '@/src/locale/format';
 import { i18n } from '@/src/locale/i18n';
 
 export const ITEM_ICONS = { recorded: Play, live: Radio, quiz: ListChecks };
@@ -41,16 +41,4 @@ export function buildOutline({
       subtitle: i18n.t('quiz.passMark', { passMark }),
     })),
   ].sort((first, second) => first.position - second.position);
-}
-
-export function formatCoursePrice({ price }: Course): string {
-  return price === 0 ? i18n.t('academy.free') : formatPrice(price);
-}
-
-/** Rounds down, so that a failing score never reads as the pass mark. */
-export function getScorePercent(score: {
-  correctCount: number;
-  questionCount: number;
-}): number {
-  return Math.floor((score.correctCount * 100) / score.questionCount);
 }
