@@ -89,6 +89,18 @@ def test_unread_messages_notify_once(teacher_client, learner_socket, enrollment)
     assert list_notification_types(teacher_client) == ["chat_message"]
 
 
+def test_reading_a_thread_marks_only_its_notification_read(
+    teacher_client, connect_socket, course, enrollment
+):
+    for thread in (enrollment, EnrollmentFactory(course=course)):
+        send_message(connect_socket(thread.user), thread)
+
+    teacher_client.post(f"/chat-threads/{enrollment.id}/read")
+
+    notifications = teacher_client.get("/notifications").json["items"]
+    assert [item["read"] for item in notifications] == [False, True]
+
+
 def test_stranger_neither_reads_nor_writes(connect_socket, stranger_client, enrollment):
     assert stranger_client.get(f"/chat-threads/{enrollment.id}/messages").status_code == 404
     assert send_message(connect_socket(UserFactory()), enrollment)["error"]["code"] == "not_found"

@@ -59,6 +59,12 @@ def test_reviewed_submission_leaves_the_queue(teacher_client, submission):
     assert list_queue_ids(teacher_client, "reviewed") == [submission["id"]]
 
 
+def test_feedback_marks_the_teachers_notification_read(teacher_client, submission):
+    give_feedback(teacher_client, submission, text="Good")
+
+    assert [item["read"] for item in teacher_client.get("/notifications").json["items"]] == [True]
+
+
 def test_replaced_feedback_video_is_deleted(teacher_client, course, submission):
     first_id, second_id = (
         VideoRowFactory(owner_id=course.teacher_id, kind=MediaKind.FEEDBACK).id for _ in range(2)

@@ -27,6 +27,7 @@ from anamel.features.notifications.operations import (
     LocalizedText,
     NotificationLink,
     NotificationTemplate,
+    mark_linked_notifications_read,
     send_notification,
 )
 
@@ -50,6 +51,10 @@ def _get_enrollment(user: User, thread_id: uuid.UUID) -> Enrollment:
 
 def _get_peer(user: User, enrollment: Enrollment) -> User:
     return enrollment.course.teacher if user.id == enrollment.user_id else enrollment.user
+
+
+def _create_link(thread_id: uuid.UUID) -> NotificationLink:
+    return NotificationLink("TeacherChat", {"threadId": thread_id})
 
 
 def _build_unread_condition(reader: User) -> ColumnElement[bool]:
@@ -110,6 +115,7 @@ def mark_thread_read(user: User, thread_id: uuid.UUID) -> None:
         _build_unread_condition(user),
     )
     db.session.execute(statement.values(is_read=True))
+    mark_linked_notifications_read(user, _create_link(thread_id))
 
 
 def send_message(
@@ -145,7 +151,7 @@ def send_message(
         send_notification(
             recipient.id,
             MESSAGE_RECEIVED,
-            NotificationLink("TeacherChat", {"threadId": thread_id}),
+            _create_link(thread_id),
             actor_id=sender.id,
             replace_unread=True,
             sender=sender.name,

@@ -112,5 +112,10 @@ def mark_notification_read(user: User, notification_id: uuid.UUID) -> None:
     _mark_read(user, Notification.id == notification_id)
 
 
+def mark_linked_notifications_read(user: User, link: NotificationLink) -> None:
+    """Call once the user has seen the subject of `link`, by whatever way."""
+    _mark_read(user, Notification.link == link.to_dict())
+
+
 def mark_all_notifications_read(user: User) -> None:
     _mark_read(user)

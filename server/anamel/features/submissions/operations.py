@@ -17,6 +17,7 @@ from anamel.features.notifications.operations import (
     LocalizedText,
     NotificationLink,
     NotificationTemplate,
+    mark_linked_notifications_read,
     send_notification,
 )
 from anamel.features.submissions.models import Submission, SubmissionStatus
@@ -33,13 +34,17 @@ FEEDBACK_RECEIVED = NotificationTemplate(
 )
 
 
+def _create_link(submission: Submission) -> NotificationLink:
+    return NotificationLink("Submission", {"submissionId": submission.id})
+
+
 def _notify_peer(sender: User, submission: Submission, template: NotificationTemplate) -> None:
     learner_id = submission.enrollment.user_id
     recipient_id = submission.teacher_id if sender.id == learner_id else learner_id
     send_notification(
         recipient_id,
         template,
-        NotificationLink("Submission", {"submissionId": submission.id}),
+        _create_link(submission),
         actor_id=sender.id,
         replace_unread=True,
         name=sender.name,
@@ -109,6 +114,7 @@ def give_feedback(
         delete_media(previous_video_id)
     submission.feedback = text or None
     submission.status = SubmissionStatus.REVIEWED
+    mark_linked_notifications_read(teacher, _create_link(submission))
     _notify_peer(teacher, submission, FEEDBACK_RECEIVED)
     return submission
 
