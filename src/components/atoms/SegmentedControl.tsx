@@ -50,6 +50,7 @@ export function SegmentedControl<Value extends string | number>({
               variant={isSelected ? 'bodyStrong' : 'body'}
               color={isSelected ? 'onBrand' : 'text'}
               align="center"
+              maxFontSizeMultiplier={1.5}
             >
               {option.label}
             </Text>
