@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
         flexShrink: 1,
         paddingHorizontal: spacing.sm,
         paddingVertical: spacing.xxs,
-        borderRadius: radii.round,
+        borderRadius: radii.card,
         backgroundColor: colors[background],
       }}
     >

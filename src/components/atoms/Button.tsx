@@ -39,6 +39,8 @@ export function Button({
       style={[
         container,
         {
+          // A pill on one line, and no rounder when large text wraps.
+          borderRadius: sizes.button / 2,
           gap: spacing.xs,
           minHeight: isCompact ? sizes.touchTarget : sizes.button,
           paddingHorizontal: grow

@@ -13,8 +13,9 @@ import {
 import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
 import { ProgressBar } from '@/src/components/atoms/ProgressBar';
-import { Column, Row } from '@/src/components/atoms/Stack';
+import { Column } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { UploadProgress } from '@/src/components/blocks/UploadProgress';
 import type { LocalFile } from '@/src/device/media/types';
@@ -112,7 +113,7 @@ export function InviteEditor({ file, onDiscard }: InviteEditorProps) {
         <Notice tone="danger" message={t('invite.failed')} />
       )}
       <ErrorNotice error={creation.error ?? pollError} />
-      <Row gap="xs" align="stretch">
+      <ButtonRow>
         <Button
           grow
           icon={Sparkles}
@@ -127,7 +128,7 @@ export function InviteEditor({ file, onDiscard }: InviteEditorProps) {
           label={t('recorder.retake')}
           onPress={onDiscard}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

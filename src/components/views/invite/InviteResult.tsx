@@ -9,7 +9,7 @@ import { fetchInviteRender } from '@/src/api/invites';
 import { type MediaLink, getMediaUrl } from '@/src/api/media';
 import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
-import { Row } from '@/src/components/atoms/Stack';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { VideoPlayer } from '@/src/components/blocks/VideoPlayer';
 import { getDeviceAdapters } from '@/src/device/adapters';
@@ -78,7 +78,7 @@ export function InviteResult({
           onPress={() => openSettings()}
         />
       )}
-      <Row gap="xs" align="stretch">
+      <ButtonRow>
         <Button
           grow
           icon={Share2}
@@ -96,7 +96,7 @@ export function InviteResult({
           isLoading={saving.isPending}
           onPress={() => saving.run()}
         />
-      </Row>
+      </ButtonRow>
       <Button variant="link" label={t('invite.restart')} onPress={onRestart} />
     </>
   );
