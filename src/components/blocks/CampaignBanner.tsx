@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { type Campaign, fetchCurrentCampaign } from '@/src/api/contributions';
 import { Card } from '@/src/components/atoms/Card';
@@ -15,6 +16,7 @@ import { getLanguage } from '@/src/locale/i18n';
 import { createStyles, spacing } from '@/src/theme';
 
 const QUERY_KEY = 'campaigns/current';
+const MIN_HEADING_WIDTH = 110;
 
 interface CampaignBannerProps {
   onPress?: () => void;
@@ -40,6 +42,7 @@ function CampaignCard({
 }: CampaignBannerProps & { campaign: Campaign }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const countdown = getCountdown(campaign, useServerTime());
   const hasEnded = countdown === undefined;
 
@@ -60,7 +63,9 @@ function CampaignCard({
   return (
     <Card tint="accentSurface" onPress={onPress}>
       <Row gap="xs" wrap>
-        <Column style={styles.heading}>
+        <Column
+          style={[styles.heading, { flexBasis: MIN_HEADING_WIDTH * fontScale }]}
+        >
           <Text variant="label">
             {getLanguage() === 'ar' ? campaign.titleAr : campaign.titleEn}
           </Text>
@@ -68,7 +73,7 @@ function CampaignCard({
             {t(`campaign.${countdown.phase}`)}
           </Text>
         </Column>
-        <Row gap="xs" wrap style={{ flexShrink: 1 }}>
+        <Row gap="xs" wrap style={{ flexGrow: 1, flexShrink: 1 }}>
           {countdown.parts.map(({ unit, count }) => (
             <Column key={unit} align="center" style={styles.part}>
               <Text variant="subheading" color="accent">
@@ -96,8 +101,10 @@ function CampaignCard({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  // Takes the free width of a shared line; on its own line the countdown fills it.
+  heading: { flexGrow: 100, flexShrink: 1 },
   part: {
+    flexGrow: 1,
     minWidth: 52,
     paddingHorizontal: spacing.xxs,
     paddingBottom: spacing.xxs,

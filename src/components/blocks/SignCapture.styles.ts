@@ -20,14 +20,6 @@ export const useStyles = createStyles(({ colors }) => ({
     borderWidth: 2,
     borderRadius: radii.card,
   },
-  pill: {
-    flexShrink: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.card,
-    backgroundColor: colors.videoOverlay,
-  },
-  dot: { width: 9, height: 9, borderRadius: radii.round },
   blocked: {
     flexGrow: 1,
     borderRadius: radii.hero,

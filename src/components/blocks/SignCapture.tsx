@@ -9,9 +9,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { hasErrorCode } from '@/src/api/errors';
 import { IconButton } from '@/src/components/atoms/IconButton';
 import { Notice } from '@/src/components/atoms/Notice';
-import { Spinner } from '@/src/components/atoms/Spinner';
 import { Column, Row } from '@/src/components/atoms/Stack';
-import { Text } from '@/src/components/atoms/Text';
 import { getDeviceAdapters } from '@/src/device/adapters';
 import type {
   SignCaptureControls,
@@ -19,6 +17,7 @@ import type {
 } from '@/src/hooks/useSignCapture';
 import { type ColorRole, useTheme } from '@/src/theme';
 
+import { CameraPill } from './CameraPill';
 import { EmptyState } from './EmptyState';
 import { ErrorNotice } from './ErrorNotice';
 import { useStyles } from './SignCapture.styles';
@@ -148,7 +147,7 @@ function CameraFrame({ capture, footer }: SignCaptureProps) {
         </Row>
         <Column gap="xxs" align="center">
           {source.kind === 'stills' && capture.isRunning && (
-            <Pill label={t('signCapture.slowMode')} />
+            <CameraPill label={t('signCapture.slowMode')} />
           )}
           {footer}
         </Column>
@@ -159,39 +158,15 @@ function CameraFrame({ capture, footer }: SignCaptureProps) {
 
 function StatusPill({ capture: { source, status, mode } }: SignCaptureProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const styles = useStyles();
   const activity = source.kind === 'opening' ? 'opening' : status;
   if (['opening', 'connecting', 'reconnecting'].includes(activity)) {
-    return (
-      <Pill label={t(`signCapture.${activity}`)}>
-        <Spinner color="onDark" />
-      </Pill>
-    );
+    return <CameraPill label={t(`signCapture.${activity}`)} isLoading />;
   }
   const needsHand = mode === 'letters' && status !== 'hands_visible';
   return (
-    <Pill label={t(`signCapture.${needsHand ? 'idleLetters' : status}`)}>
-      {status !== 'idle' && (
-        <View
-          style={[
-            styles.dot,
-            { backgroundColor: colors[STATUS_COLORS[status]] },
-          ]}
-        />
-      )}
-    </Pill>
-  );
-}
-
-function Pill({ label, children }: { label: string; children?: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <Row role="status" aria-live="polite" gap="xs" style={styles.pill}>
-      {children}
-      <Text variant="caption" color="onDark" maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
-    </Row>
+    <CameraPill
+      label={t(`signCapture.${needsHand ? 'idleLetters' : status}`)}
+      dotColor={status === 'idle' ? undefined : STATUS_COLORS[status]}
+    />
   );
 }

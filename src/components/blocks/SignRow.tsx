@@ -9,8 +9,8 @@ import mosque from '@iconify-icons/fluent-emoji-flat/mosque';
 import peopleHugging from '@iconify-icons/fluent-emoji-flat/people-hugging';
 import personWalking from '@iconify-icons/fluent-emoji-flat/person-walking';
 import smilingFace from '@iconify-icons/fluent-emoji-flat/smiling-face-with-smiling-eyes';
+import speechBalloon from '@iconify-icons/fluent-emoji-flat/speech-balloon';
 import stethoscope from '@iconify-icons/fluent-emoji-flat/stethoscope';
-import wavingHand from '@iconify-icons/fluent-emoji-flat/waving-hand';
 import writingHand from '@iconify-icons/fluent-emoji-flat/writing-hand';
 
 import type { Sign, SignCategory, SignSummary } from '@/src/api/signs';
@@ -21,7 +21,7 @@ import { getSignTexts } from '@/src/locale/signText';
 import { FigureThumbnail } from './signFigure/FigureThumbnail';
 
 export const CATEGORY_EMOJIS: Record<SignCategory, EmojiData> = {
-  everyday: wavingHand,
+  everyday: speechBalloon,
   numbers: inputNumbers,
   letters: writingHand,
   health: stethoscope,

@@ -7,13 +7,14 @@ import Upload from 'lucide-react-native/icons/upload';
 import { ApiError } from '@/src/api/errors';
 import type { Media, UploadKind } from '@/src/api/media';
 import { Button } from '@/src/components/atoms/Button';
-import { Column, Row } from '@/src/components/atoms/Stack';
+import { Column } from '@/src/components/atoms/Stack';
 import type { LocalFile } from '@/src/device/media/types';
 import { exceedsDurationLimit } from '@/src/helpers/duration';
 import { useAction } from '@/src/hooks/useAction';
 import { useLocalFile } from '@/src/hooks/useLocalFile';
 import { useMediaUpload } from '@/src/hooks/useMediaUpload';
 
+import { ButtonRow } from './ButtonRow';
 import { ErrorNotice } from './ErrorNotice';
 import { UploadProgress } from './UploadProgress';
 import { VideoPlayer } from './VideoPlayer';
@@ -85,7 +86,7 @@ export function VideoRecorder({
       {children}
       <ErrorNotice error={durationError ?? submission.error} />
       <UploadProgress upload={upload} />
-      <Row gap="xs" align="stretch">
+      <ButtonRow>
         <Button
           grow
           icon={Upload}
@@ -102,7 +103,7 @@ export function VideoRecorder({
           disabled={submission.isPending}
           onPress={discardClip}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

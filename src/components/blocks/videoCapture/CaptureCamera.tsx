@@ -21,6 +21,8 @@ import type {
 import { formatDuration } from '@/src/helpers/duration';
 import { createStyles, radii, spacing } from '@/src/theme';
 
+import { ButtonRow } from '../ButtonRow';
+import { CameraPill } from '../CameraPill';
 import { useRecording } from './useRecording';
 
 interface CaptureCameraProps {
@@ -65,16 +67,16 @@ export function CaptureCamera({
           style={[styles.guide, phase === 'recording' && styles.recordingGuide]}
         />
         <Row gap="xs" align="flex-start" justify="space-between">
-          <Row gap="xs" aria-live="polite" style={styles.status}>
-            {phase === 'recording' && <View style={styles.recordingDot} />}
-            <Text variant="caption" color="onDark">
-              {phase === 'recording'
-                ? t('recorder.remaining', {
-                    time: formatDuration(remainingSeconds),
-                  })
-                : t('recorder.framing')}
-            </Text>
-          </Row>
+          {phase === 'recording' ? (
+            <CameraPill
+              dotColor="emergency"
+              label={t('recorder.remaining', {
+                time: formatDuration(remainingSeconds),
+              })}
+            />
+          ) : (
+            <CameraPill label={t('recorder.framing')} />
+          )}
           {phase === 'idle' && (
             <IconButton
               icon={SwitchCamera}
@@ -111,37 +113,34 @@ export function CaptureCamera({
           )}
         />
       )}
-      <Row gap="xs">
-        {phase === 'idle' ? (
-          <>
-            {cameraStatus === 'failed' ? (
-              <Button
-                grow
-                icon={RotateCw}
-                label={t('common.retry')}
-                onPress={() => setCameraStatus('opening')}
-              />
-            ) : (
-              <Button
-                grow
-                icon={Video}
-                label={t('recorder.start')}
-                disabled={cameraStatus === 'opening'}
-                onPress={startCountdown}
-              />
-            )}
-            {secondaryAction}
-          </>
-        ) : (
-          <Button
-            grow
-            icon={Square}
-            variant={phase === 'recording' ? 'emergency' : 'neutral'}
-            label={t(phase === 'recording' ? 'recorder.stop' : 'common.cancel')}
-            onPress={stop}
-          />
-        )}
-      </Row>
+      {phase === 'idle' ? (
+        <ButtonRow>
+          {cameraStatus === 'failed' ? (
+            <Button
+              grow
+              icon={RotateCw}
+              label={t('common.retry')}
+              onPress={() => setCameraStatus('opening')}
+            />
+          ) : (
+            <Button
+              grow
+              icon={Video}
+              label={t('recorder.start')}
+              disabled={cameraStatus === 'opening'}
+              onPress={startCountdown}
+            />
+          )}
+          {secondaryAction}
+        </ButtonRow>
+      ) : (
+        <Button
+          icon={Square}
+          variant={phase === 'recording' ? 'emergency' : 'neutral'}
+          label={t(phase === 'recording' ? 'recorder.stop' : 'common.cancel')}
+          onPress={stop}
+        />
+      )}
     </>
   );
 }
@@ -163,19 +162,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
   },
   recordingGuide: { borderWidth: 4, borderColor: colors.emergency },
-  status: {
-    flexShrink: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.card,
-    backgroundColor: colors.videoOverlay,
-  },
-  recordingDot: {
-    width: 10,
-    height: 10,
-    borderRadius: radii.round,
-    backgroundColor: colors.emergency,
-  },
   countdown: {
     width: 120,
     height: 120,

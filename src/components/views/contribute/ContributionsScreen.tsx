@@ -9,6 +9,7 @@ import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { PagedList } from '@/src/components/blocks/PagedList';
 import { Screen } from '@/src/components/blocks/Screen';
 import { SignRow } from '@/src/components/blocks/SignRow';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useSocketEvent } from '@/src/hooks/useSocketEvent';
 import { formatDate } from '@/src/locale/format';
@@ -19,6 +20,7 @@ import { ContributionStatusBadge } from './ContributionStatusBadge';
 export function ContributionsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const query = usePagedQuery('contributions', fetchContributions);
   const [selectedId, setSelectedId] = useState<string>();
   const selected = query.data?.find(({ id }) => id === selectedId);
@@ -31,8 +33,16 @@ export function ContributionsScreen() {
         renderItem={({ id, sign, status, createdAt }) => (
           <SignRow
             sign={sign}
-            subtitle={formatDate(createdAt, 'd MMMM')}
-            trailing={<ContributionStatusBadge status={status} />}
+            subtitle={
+              isTextLarge
+                ? t(`contributionStatus.${status}`)
+                : formatDate(createdAt, 'd MMMM')
+            }
+            trailing={
+              isTextLarge ? undefined : (
+                <ContributionStatusBadge status={status} />
+              )
+            }
             onPress={() => setSelectedId(id)}
           />
         )}

@@ -9,6 +9,7 @@ import { Card } from '@/src/components/atoms/Card';
 import { Emoji } from '@/src/components/atoms/Emoji';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { CATEGORY_EMOJIS } from '@/src/components/blocks/SignRow';
 import { getSignTexts } from '@/src/locale/signText';
 import { createStyles, radii, spacing } from '@/src/theme';
@@ -51,20 +52,22 @@ export function PromptCard({
           <Emoji emoji={CATEGORY_EMOJIS[sign.category]} size={56} />
         </Column>
       </Row>
-      <Row gap="xs" align="stretch">
+      <ButtonRow>
         <Button
           grow
           icon={Video}
           label={t('contribute.record')}
           disabled={isRecordDisabled}
           onPress={onRecord}
+          style={{ flex: 2 }}
         />
         <Button
+          grow
           variant="outline"
           label={t('contribute.skip')}
           onPress={onSkip}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -13,8 +13,8 @@ import {
 } from '@/src/api/personalSigns';
 import { Button } from '@/src/components/atoms/Button';
 import { Card } from '@/src/components/atoms/Card';
-import { Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { ConfirmSheet } from '@/src/components/blocks/ConfirmSheet';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { QueryState } from '@/src/components/blocks/QueryState';
@@ -52,7 +52,7 @@ export function PersonalSignScreen() {
       title={t('personalSigns.title')}
       footer={
         query.data && (
-          <Row gap="xs" align="stretch">
+          <ButtonRow>
             <Button
               grow
               variant="outline"
@@ -69,7 +69,7 @@ export function PersonalSignScreen() {
               disabled={query.isReadOnly}
               onPress={() => setOpenSheet('delete')}
             />
-          </Row>
+          </ButtonRow>
         )
       }
     >

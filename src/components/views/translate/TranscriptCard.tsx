@@ -64,6 +64,7 @@ export function TranscriptCard({
           <Text
             variant="subheading"
             color="lowConfidenceText"
+            maxFontSizeMultiplier={1.4}
             style={{ alignSelf: 'center' }}
           >
             {placeholder}

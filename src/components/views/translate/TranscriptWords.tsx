@@ -1,6 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, ScrollView } from 'react-native';
+import {
+  Text as NativeText,
+  ScrollView,
+  useWindowDimensions,
+} from 'react-native';
 import { Line, Svg } from 'react-native-svg';
 
 import { Pressable } from '@/src/components/atoms/Pressable';
@@ -17,7 +21,8 @@ import { createStyles, sizes, spacing, useTheme } from '@/src/theme';
 import type { TranscriptSegment } from './useTranscript';
 
 // The cut line shows that there is earlier text, which Speak reads too.
-const VISIBLE_LINE_COUNT = 2.5;
+const VISIBLE_LINE_COUNT = 2.4;
+const MAX_FONT_SCALE = 1.6;
 
 interface TranscriptWordsProps {
   segments: TranscriptSegment[];
@@ -29,6 +34,9 @@ export function TranscriptWords({ segments, onSelect }: TranscriptWordsProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const { fontScale } = useWindowDimensions();
+  const lineHeight =
+    sizes.touchTarget * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
 
   return (
     <ScrollView
@@ -41,7 +49,7 @@ export function TranscriptWords({ segments, onSelect }: TranscriptWordsProps) {
       onContentSizeChange={() =>
         scrollRef.current?.scrollToEnd({ animated: false })
       }
-      style={styles.scroller}
+      style={{ flex: 1, maxHeight: VISIBLE_LINE_COUNT * lineHeight }}
       contentContainerStyle={styles.words}
     >
       {groupIntoWords(segments).map((word) => {
@@ -57,7 +65,7 @@ export function TranscriptWords({ segments, onSelect }: TranscriptWordsProps) {
             onPress={() => onSelect(uncertainSegment ?? word[0])}
             style={styles.word}
           >
-            <Text variant="title" maxFontSizeMultiplier={1.6}>
+            <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {word.map((segment) => (
                 <NativeText
                   key={segment.id}
@@ -93,7 +101,6 @@ export function TranscriptWords({ segments, onSelect }: TranscriptWordsProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  scroller: { flex: 1, maxHeight: VISIBLE_LINE_COUNT * sizes.touchTarget },
   // The text is Arabic in either interface language.
   words: {
     direction: 'rtl',

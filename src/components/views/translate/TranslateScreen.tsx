@@ -80,6 +80,8 @@ export function TranslateScreen() {
   const idlePlaceholderKey = capture.canStart
     ? 'translate.emptyIdle'
     : 'translate.emptyBlocked';
+  // At a large text size the badge would cover the hands, so it leaves the picture.
+  const speechFeedback = hasText && <SpeechFeedback speech={speech} />;
   const modeControl = (
     <SegmentedControl
       label={t('translate.mode')}
@@ -107,6 +109,7 @@ export function TranslateScreen() {
       }
       footer={
         <>
+          {isTextLarge && speechFeedback}
           <ErrorNotice error={saving.error} />
           <Row gap="xs" wrap={isTextLarge}>
             <Button
@@ -146,10 +149,7 @@ export function TranslateScreen() {
       }
     >
       {!isModeInHeader && modeControl}
-      <SignCapture
-        capture={capture}
-        footer={hasText && <SpeechFeedback speech={speech} />}
-      />
+      <SignCapture capture={capture} footer={!isTextLarge && speechFeedback} />
       <TranscriptCard
         transcript={transcript}
         placeholder={t(
