@@ -4,6 +4,7 @@ import select
 from typing import Any
 
 from flask import Flask
+from gevent.monkey import get_original
 from sqlalchemy import URL, event, make_url
 from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.pool import Pool
@@ -11,13 +12,15 @@ from sqlalchemy.pool import Pool
 from anamel.core.database import READ_ONLY_BIND_KEY, db
 
 _SERVER_OPTIONS = "-c timezone=UTC -c jit=off"
+# The check never blocks, so it needs no switch to gevent's hub.
+_create_poller = get_original("select", "poll")
 
 
 def _build_engine_options(url: URL, server_options: str) -> dict[str, Any]:
     return {
         "url": url,
         "pool_size": 10,
-        "max_overflow": 0,
+        "max_overflow": 5,
         "pool_timeout": 5,
         # Reuses the backend whose caches are warmest.
         "pool_use_lifo": True,
@@ -42,7 +45,7 @@ def _refuse_closed_connection(connection: Any, *_arguments: object) -> None:
 
     An idle connection becomes readable only when the server or TCP keepalive has closed it.
     """
-    poller = select.poll()
+    poller = _create_poller()
     poller.register(connection.fileno(), select.POLLIN)
     if poller.poll(0):
         raise InvalidatePoolError("PostgreSQL closed an idle connection")
