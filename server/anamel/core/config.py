@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import cast
 
 from flask import current_app
+from limits import parse_many
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from webargs.fields import DelimitedList
 
@@ -46,6 +47,14 @@ class ConfigError(Exception):
     """The environment lacks a required variable or holds an invalid value."""
 
 
+def _validate_rate_limit(text: str) -> None:
+    """Flask-Limiter would only log an invalid limit, and then apply none."""
+    try:
+        parse_many(text)
+    except ValueError as error:
+        raise ValidationError('Not a rate limit such as "20/minute;200/hour".') from error
+
+
 class _EnvironmentSchema(Schema):
     class Meta:
         unknown = EXCLUDE
@@ -66,8 +75,8 @@ class _EnvironmentSchema(Schema):
     mail_username = fields.String()
     mail_password = fields.String()
     trusted_proxy_count = fields.Integer(validate=validate.Range(min=0))
-    request_rate_limit = fields.String()
-    sign_in_rate_limit = fields.String()
+    request_rate_limit = fields.String(validate=_validate_rate_limit)
+    sign_in_rate_limit = fields.String(validate=_validate_rate_limit)
     stream_capacity = fields.Integer(validate=validate.Range(min=1))
     stun_urls = DelimitedList(fields.String())
     turn_urls = DelimitedList(fields.String())

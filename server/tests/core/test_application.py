@@ -46,6 +46,11 @@ def test_missing_secret_is_named():
         load_config({})
 
 
+def test_invalid_rate_limit_is_named():
+    with pytest.raises(ConfigError, match="SIGN_IN_RATE_LIMIT"):
+        load_config({"SIGN_IN_RATE_LIMIT": "20 a minute"})
+
+
 def test_rollback_discards_after_commit_callbacks(app):
     calls = []
     run_after_commit(lambda: calls.append("discarded"))
