@@ -61,11 +61,11 @@ class Cluster:
         )
         self._processes = (self.caller_api, self.provider_api, self.worker, self.beat)
 
-    def start(self):
-        """Start whatever is stopped, except the stream server, which only one test needs."""
+    def start(self, *processes):
+        """Start the services and `processes`: by default all but the stream server."""
         self.database.start()
         start_processes(self.redis)
-        start_processes(*self._processes)
+        start_processes(*(processes or self._processes))
 
     def stop(self):
         for process in (*self._processes, self.stream_server, self.redis):
@@ -94,7 +94,7 @@ class Cluster:
         wait_until(lambda: get_redis().exists("task-paused"))
         self.worker.kill()
         get_redis().delete("pause-task")
-        self.start()
+        self.worker.start()
 
     @contextmanager
     def block_payment_confirmation(self, phone, booking):

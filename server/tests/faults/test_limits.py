@@ -11,6 +11,12 @@ from anamel.features.media.limits import MEGABYTE
 from tests.support.processes import REQUEST_TIMEOUT_SECONDS, wait_until
 
 
+@pytest.fixture
+def cluster(shared_cluster, app):
+    shared_cluster.start(shared_cluster.caller_api)
+    return shared_cluster
+
+
 @pytest.mark.parametrize(
     ("path", "content_type", "byte_count"),
     [
@@ -42,10 +48,10 @@ def test_request_past_the_rate_limit_is_refused(caller):
     assert [responses[index].json["code"] for index in (0, -1)] == ["code_expired", "rate_limited"]
 
 
-def test_event_flood_is_refused_without_affecting_another_socket(
-    cluster, connect_phone, interpreter, provider
-):
-    other_phone = connect_phone(cluster.provider_api, provider.user)
+def test_event_flood_is_refused_without_affecting_another_socket(cluster, connect_phone, provider):
+    flooding_phone, other_phone = (
+        connect_phone(cluster.caller_api, provider.user) for _ in range(2)
+    )
     error_codes = []
 
     def record_error(acknowledgement):
@@ -54,7 +60,7 @@ def test_event_flood_is_refused_without_affecting_another_socket(
     # More than two windows allow, in case the flood spans the end of one.
     event_count = 2 * MAX_EVENT_COUNT + 1
     for _ in range(event_count):
-        interpreter.socket.emit("presence:heartbeat", {}, callback=record_error)
+        flooding_phone.socket.emit("presence:heartbeat", {}, callback=record_error)
     wait_until(lambda: len(error_codes) == event_count)
 
     assert "rate_limited" in error_codes

@@ -7,6 +7,8 @@ import re
 import uuid
 from datetime import timedelta
 
+import pytest
+
 from anamel.core.database import db
 from anamel.features.accounts.models import User
 from anamel.features.accounts.tasks import resend_codes, send_code
@@ -23,6 +25,12 @@ from tests.media.factories import build_video, create_media, read_first_frame
 from tests.support.processes import wait_until
 
 STALL_AGE = timedelta(hours=1)
+
+
+@pytest.fixture
+def cluster(shared_cluster, app):
+    shared_cluster.start(shared_cluster.caller_api, shared_cluster.worker)
+    return shared_cluster
 
 
 def get_row(model, response):
