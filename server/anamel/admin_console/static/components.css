@@ -135,7 +135,7 @@
   gap: 8px;
 }
 .tabs a {
-  padding: 8px 20px;
+  padding: 8px 16px;
   border: 1px solid var(--border);
   border-radius: 999px;
   color: var(--text);
@@ -257,7 +257,6 @@ video,
     border-radius: 12px;
     white-space: normal;
   }
-  .tabs a,
   .button {
     padding-inline: 16px;
   }

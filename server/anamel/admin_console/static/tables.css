@@ -22,6 +22,9 @@ th {
 td {
   border-top: 1px solid var(--border);
 }
+td .actions {
+  column-gap: 20px;
+}
 td a:not(.button) {
   font-weight: 600;
   text-decoration: none;
