@@ -58,10 +58,7 @@ class ServiceSchema(ResponseSchema):
     min_minutes = fields.Integer()
 
 
-class ProviderSchema(ResponseSchema):
-    id = fields.UUID(attribute="user_id")
-    name = fields.String()
-    city = fields.String(allow_none=True)
+class _PublicProfileSchema(ResponseSchema):
     kinds = ChoiceListField(ProviderKind)
     bio = fields.String()
     sign_languages = ChoiceListField(SignLanguage)
@@ -72,6 +69,12 @@ class ProviderSchema(ResponseSchema):
     accepts_automatically = fields.Boolean()
     has_emergency_duty = fields.Boolean()
     services = fields.List(fields.Nested(ServiceSchema))
+
+
+class ProviderSchema(_PublicProfileSchema):
+    id = fields.UUID(attribute="user_id")
+    name = fields.String()
+    city = fields.String(allow_none=True)
     is_available = fields.Boolean()
 
 
@@ -171,22 +174,12 @@ class ProviderApplicationInputSchema(ProviderProfileInputSchema):
     )
 
 
-class OwnProviderProfileSchema(ResponseSchema):
+class OwnProviderProfileSchema(_PublicProfileSchema):
     status = fields.Enum(ProviderStatus, by_value=True)
     status_reason = fields.String(allow_none=True)
     applied_at = fields.AwareDateTime()
-    kinds = ChoiceListField(ProviderKind)
-    bio = fields.String()
-    sign_languages = ChoiceListField(SignLanguage)
-    spoken_languages = ChoiceListField(SpokenLanguage)
-    gender = fields.Enum(Gender, by_value=True, allow_none=True)
-    rating_avg = fields.Float(attribute="rating_average", allow_none=True)
-    rating_count = fields.Integer()
     is_switched_on = fields.Boolean()
     missed_ring_count = fields.Integer()
-    has_emergency_duty = fields.Boolean()
-    accepts_automatically = fields.Boolean()
-    services = fields.List(fields.Nested(ServiceSchema))
     weekly_hours = fields.List(fields.Nested(WeeklyIntervalSchema))
 
 
