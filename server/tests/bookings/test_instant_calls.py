@@ -201,6 +201,13 @@ def test_user_cannot_start_a_second_call(client, provider):
     assert order_quote(client, quote).json["code"] == "call_in_progress"
 
 
+def test_provider_who_is_calling_another_provider_is_not_rung(client, provider, provider_client):
+    quote = request_quote(client, provider).json
+    create_connected_call(provider_client, create_available_interpreter())
+
+    assert order_quote(client, quote).json["code"] == "provider_unavailable"
+
+
 def test_active_call_is_returned_to_both_sides(client, provider, provider_client):
     booking = create_paid_booking(client, provider)
 

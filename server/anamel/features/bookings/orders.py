@@ -61,6 +61,9 @@ def create_booking(
 
     _validate_user(user, quote)
     validate_order(quote, provider)
+    # The ring would cover, and so interrupt, a call in which the provider is the caller.
+    if quote.mode == BookingMode.INSTANT and find_ongoing_call(provider.user):
+        raise ConflictError("provider_unavailable", f"Provider {provider.user_id} is in a call")
     _validate_price(quote, offers)
     start_at, end_at = get_period(quote)
     booking = Booking(

@@ -71,7 +71,7 @@ def list_unreported_booking_ids() -> Sequence[uuid.UUID]:
     return db.session.scalars(statement).all()
 
 
-def end_unreported_call(booking_id: uuid.UUID) -> None:
+def interrupt_unreported_call(booking_id: uuid.UUID) -> None:
     """Interrupt a call from its last report, which ends it unless it is a scheduled one."""
     booking = lock_booking(booking_id)
     last_connected_at = db.session.scalar(

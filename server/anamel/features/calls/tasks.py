@@ -11,7 +11,7 @@ from anamel.features.calls import operations, recording_lifecycle
 @shared_task
 def end_unreported_calls() -> None:
     for booking_id in operations.list_unreported_booking_ids():
-        operations.end_unreported_call(booking_id)
+        operations.interrupt_unreported_call(booking_id)
         commit()
 
 
