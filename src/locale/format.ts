@@ -21,7 +21,8 @@ export function formatDate(
 }
 
 export function formatTime(date: DateInput): string {
-  return formatDate(date, 'h:mm a');
+  // The no-break space keeps the period on the line of its time.
+  return formatDate(date, 'h:mm\u00A0a');
 }
 
 export function formatDateTime(date: DateInput): string {

@@ -15,7 +15,12 @@ interface BlockPickerProps {
 export function BlockPicker({ value, onChange, isDisabled }: BlockPickerProps) {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" aria-label={t('book.duration')} gap="xs">
+    <Row
+      role="radiogroup"
+      aria-label={t('book.duration')}
+      gap="xs"
+      align="stretch"
+    >
       {CALL_BLOCK_MINUTES.map((minutes) => (
         <Chip
           key={minutes}

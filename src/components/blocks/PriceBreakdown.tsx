@@ -18,14 +18,14 @@ interface AmountRowProps {
 }
 
 export function AmountRow({ label, value, color, variant }: AmountRowProps) {
+  // A total at twice its size would not fit beside its label.
+  const maxFontSizeMultiplier = variant === 'subheading' ? 1.5 : 2;
+  const textProps = { variant, color, maxFontSizeMultiplier };
   return (
     <Row accessible gap="sm" justify="space-between">
-      <Text variant={variant} color={color}>
-        {label}
-      </Text>
+      <Text {...textProps}>{label}</Text>
       <Text
-        variant={variant}
-        color={color}
+        {...textProps}
         align="end"
         style={{ flexShrink: 0, maxWidth: '70%' }}
       >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 
@@ -34,6 +35,7 @@ export function ProviderCard({
   onPress,
 }: ProviderCardProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const service = serviceType && findService(provider, serviceType);
   const languages = [
     ...provider.signLanguages.map((name) => t(`signLanguage.${name}`)),
@@ -54,7 +56,7 @@ export function ProviderCard({
           <Text
             variant="caption"
             color="secondaryText"
-            numberOfLines={isExpanded ? undefined : 2}
+            numberOfLines={isExpanded ? undefined : Math.ceil(2 * fontScale)}
           >
             {languages.join(' · ')}
           </Text>
@@ -70,7 +72,12 @@ export function ProviderCard({
             >
               {formatAmount(service.ratePerMinute)}
             </Text>
-            <Text variant="caption" color="secondaryText" align="center">
+            <Text
+              variant="caption"
+              color="secondaryText"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+            >
               {t('providerCard.rateUnit')}
             </Text>
           </Column>

@@ -47,7 +47,9 @@ function BalanceCard() {
       <Row gap="sm">
         <Column grow>
           <Text variant="captionStrong">{t('earnings.unpaid')}</Text>
-          <Text variant="title">{formatPrice(summary.unpaidAmount)}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.3}>
+            {formatPrice(summary.unpaidAmount)}
+          </Text>
           <Text variant="caption" color="secondaryText">
             {t('earnings.paid', { price: formatPrice(summary.paidAmount) })}
           </Text>
