@@ -33,6 +33,8 @@ export function PagedList<Item extends { id: string }>({
       <QueryState query={query}>
         {(items) => (
           <FlashList
+            // A FlashList that was emptied while hidden can fail to render its next rows.
+            key={String(items.length === 0)}
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={({ item }) => (
