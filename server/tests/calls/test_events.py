@@ -134,6 +134,7 @@ def test_call_that_nobody_reports_is_billed_to_the_last_report(advance_time, cal
     advance_time(minutes=5)
 
     end_unreported_calls()
+    advance_time(seconds=30)
     end_unreported_calls()
 
     refresh_test_session()
@@ -150,6 +151,10 @@ def test_appointment_that_nobody_reports_can_be_rejoined(
     caller.connect()
     time_machine.shift(timedelta(minutes=5))
     end_unreported_calls()
+    time_machine.shift(timedelta(seconds=30))
+    end_unreported_calls()
+    refresh_test_session()
+    assert booking.disconnected_at is not None
 
     caller.connect()
 
@@ -157,9 +162,26 @@ def test_appointment_that_nobody_reports_can_be_rejoined(
     assert (booking.status, booking.disconnected_at) == ("in_call", None)
 
 
+def test_call_that_reports_after_a_server_outage_survives(advance_time, caller, booking):
+    caller.connect()
+    advance_time(minutes=2)
+    end_unreported_calls()
+    end_unreported_calls()
+
+    advance_time(seconds=10)
+    caller.emit("call:connection", isConnected=True)
+    advance_time(seconds=20)
+    end_unreported_calls()
+
+    refresh_test_session()
+    assert booking.status == "in_call"
+
+
 def test_call_survives_a_short_gap_in_reports(advance_time, caller, booking):
     caller.connect()
     advance_time(seconds=60)
+    end_unreported_calls()
+    advance_time(seconds=30)
 
     end_unreported_calls()
 

@@ -1,14 +1,14 @@
 """Joining a call, consent to its recording, and the state of its connection."""
 
 import uuid
-from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import select
 
 from anamel.core.clock import get_current_time
 from anamel.core.database import db
+from anamel.core.extensions import get_redis
 from anamel.core.realtime import ServerEvent
 from anamel.features.accounts.models import User
 from anamel.features.bookings import call_operations
@@ -22,6 +22,8 @@ from anamel.features.streaming.ice import create_ice_servers
 
 # Phones report every 10 s. The video does not need the API, so a restart of it is tolerated.
 REPORT_TIMEOUT = timedelta(seconds=60)
+# After an outage of the server every call is overdue, until its phones have reconnected.
+RECHECK_DELAY = timedelta(seconds=25)
 
 recording_state_event = ServerEvent("call:recording", CallRecordingStateSchema)
 
@@ -61,14 +63,27 @@ def report_connection(user: User, booking_id: uuid.UUID, is_connected: bool) -> 
         call_operations.report_disconnected(user, booking_id)
 
 
-def list_unreported_booking_ids() -> Sequence[uuid.UUID]:
+def _get_overdue_duration(booking_id: uuid.UUID) -> timedelta:
+    """Return the time since this function first saw the call, within REPORT_TIMEOUT."""
+    key, now = f"overdue-call:{booking_id}", get_current_time()
+    get_redis().set(key, now.isoformat(), nx=True, ex=REPORT_TIMEOUT)
+    return now - datetime.fromisoformat(str(get_redis().get(key) or now))
+
+
+def list_unreported_booking_ids() -> list[uuid.UUID]:
+    """Return the calls whose report is still overdue RECHECK_DELAY after it was first missed."""
     statement = (
         select(Booking.id)
         .join(Call)
         .where(Booking.status == BookingStatus.IN_CALL, Booking.disconnected_at.is_(None))
         .where(Call.last_connected_at < get_current_time() - REPORT_TIMEOUT)
     )
-    return db.session.scalars(statement).all()
+    booking_ids = db.session.scalars(statement).all()
+    return [
+        booking_id
+        for booking_id in booking_ids
+        if _get_overdue_duration(booking_id) >= RECHECK_DELAY
+    ]
 
 
 def interrupt_unreported_call(booking_id: uuid.UUID) -> None:
