@@ -10,13 +10,14 @@ import {
 } from '@/src/api/bookings';
 import { Badge } from '@/src/components/atoms/Badge';
 import { Button } from '@/src/components/atoms/Button';
-import { Column, Row } from '@/src/components/atoms/Stack';
+import { Column } from '@/src/components/atoms/Stack';
 import { formatDuration } from '@/src/helpers/duration';
 import { useAction } from '@/src/hooks/useAction';
 import { invalidateQueries } from '@/src/hooks/useRevalidation';
 import { useServerTime } from '@/src/hooks/useServerTime';
 import { showToast } from '@/src/store/toastStore';
 
+import { ButtonRow } from './ButtonRow';
 import { ErrorNotice } from './ErrorNotice';
 
 interface BookingRequestActionsProps {
@@ -49,7 +50,7 @@ export function BookingRequestActions({
         })}
       />
       <ErrorNotice error={answer.error} />
-      <Row gap="xs">
+      <ButtonRow>
         <Button
           grow
           variant="brand"
@@ -65,7 +66,7 @@ export function BookingRequestActions({
           disabled={isDisabled || answer.isPending}
           onPress={() => answer.run(false)}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

@@ -6,8 +6,9 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import { Button } from '@/src/components/atoms/Button';
 import { Notice } from '@/src/components/atoms/Notice';
-import { Row } from '@/src/components/atoms/Stack';
 import type { CallMedia } from '@/src/hooks/useCallMedia';
+
+import { ButtonRow } from './ButtonRow';
 
 /** Explains a camera or microphone that did not open, and offers the ways to repair it. */
 export function MediaNotice({ media }: { media: CallMedia }) {
@@ -25,7 +26,7 @@ export function MediaNotice({ media }: { media: CallMedia }) {
           failure ? `call.camera.${failure}` : 'call.microphoneDenied',
         )}
       />
-      <Row gap="xs" align="stretch">
+      <ButtonRow>
         {failure !== 'unavailable' && (
           <Button
             grow
@@ -42,7 +43,7 @@ export function MediaNotice({ media }: { media: CallMedia }) {
           label={t('common.retry')}
           onPress={media.retry}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
