@@ -14,13 +14,16 @@ from anamel.core.config import load_config
 from anamel.integrations.registry import Integrations
 from dev.fakes.payment_gateway import FakePaymentGateway
 
+# The test process sets the keys that make a task stop.
+control = Redis.from_url(os.environ["GATEWAY_REDIS_URL"], decode_responses=True)
+
 
 class DelayingGateway(FakePaymentGateway):
     """Withholds the response to a completed refund while the key `delay-refunds` exists."""
 
     def submit_refund(self, *arguments):
         refund = super().submit_refund(*arguments)
-        while self._redis.exists("delay-refunds"):
+        while control.exists("delay-refunds"):
             time.sleep(0.05)
         return refund
 
@@ -35,7 +38,6 @@ def pause_before_commit(session):
             threading.Event().wait()
 
 
-control = Redis.from_url(os.environ["GATEWAY_REDIS_URL"], decode_responses=True)
 gateway = DelayingGateway(os.environ["GATEWAY_REDIS_URL"])
 app = create_app(load_config(), Integrations(payment_gateway=gateway))
 celery = app.extensions["celery"]
