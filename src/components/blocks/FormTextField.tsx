@@ -15,18 +15,21 @@ interface FormTextFieldProps<
 > extends TextFieldProps {
   control: Control<Values, unknown, FieldValues>;
   name: FieldPath<Values>;
+  /** Another field whose error depends on this one, and is validated again with it. */
+  dependentName?: FieldPath<Values>;
 }
 
 /** A TextField bound to react-hook-form. The form's schema supplies translated messages. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
+  dependentName,
   ...props
 }: FormTextFieldProps<Values>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <TextField
       {...props}

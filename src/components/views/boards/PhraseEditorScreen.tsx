@@ -138,6 +138,7 @@ export function PhraseEditorScreen() {
           key={name}
           control={control}
           name={name}
+          dependentName={index > 0 ? textNames[0] : undefined}
           label={t(`phraseEditor.${name}`)}
           hint={index > 0 ? t('phraseEditor.translationHint') : undefined}
           maxLength={MAX_TEXT_LENGTH}

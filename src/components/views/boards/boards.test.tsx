@@ -1,4 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { pressControl, typeText } from '@/dev/testing/interactions';
 import { renderScreens, setUpApp } from '@/dev/testing/renderApp';
@@ -94,6 +98,18 @@ test('a blank phrase is refused beside its field', async () => {
 
   expect(screen.getByText(/at least one language/)).toBeOnTheScreen();
   expect(getStoredPhrases()).toEqual([]);
+});
+
+test("text in the second language clears the first field's error", async () => {
+  await renderBoards();
+  await pressControl('New phrase');
+  await pressControl('Save');
+
+  typeText('In Arabic', 'شاي');
+
+  await waitForElementToBeRemoved(() =>
+    screen.queryByText(/at least one language/),
+  );
 });
 
 test('unsaved input returns when the editor opens again', async () => {

@@ -127,6 +127,7 @@ export function MedicalCardEditorScreen() {
         <FormTextField
           control={control}
           name="contactName"
+          dependentName="contactPhone"
           label={t('medicalCard.contactName')}
           placeholder={t('medicalCard.contactNameExample')}
           maxLength={MAX_NAME_LENGTH}
