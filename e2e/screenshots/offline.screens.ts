@@ -214,6 +214,8 @@ test('emergency', async ({ page, t, language, account, captureScreen }) => {
   await getButton(page, t('emergency.callContact')).waitFor();
   await page.getByText(t('emergency.textPolice')).waitFor();
   await captureScreen('emergency');
+  await page.getByText(t('emergency.service.fire')).scrollIntoViewIfNeeded();
+  await captureScreen('emergency-end');
 
   await configureFake(page, 'fakeEmergency', { hasTelephony: false });
   await getButton(page, t('emergency.shareLocation')).click();

@@ -55,9 +55,11 @@ test('home', async ({ page, t, language, account, captureScreen }) => {
   await openApp(page, account, language);
   await page.getByRole('heading', { name: account.user.name }).waitFor();
   await captureScreen('home');
+  await getButton(page, t('home.contribute')).scrollIntoViewIfNeeded();
+  await captureScreen('home-end');
 
   await page.context().setOffline(true);
-  await page.getByText(t('home.offline')).waitFor();
+  await page.getByText(t('home.offline')).scrollIntoViewIfNeeded();
   await captureScreen('home-offline');
 
   await callApi(account, 'POST', '/auth/sign-out');

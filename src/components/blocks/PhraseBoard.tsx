@@ -9,7 +9,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { Button } from '@/src/components/atoms/Button';
-import { Row } from '@/src/components/atoms/Stack';
 import {
   BUNDLED_BOARDS,
   BUNDLED_PHRASES,
@@ -23,6 +22,7 @@ import { usePhrasesStore } from '@/src/store/phrasesStore';
 import { spacing } from '@/src/theme';
 
 import { BoardChips } from './BoardChips';
+import { ButtonRow } from './ButtonRow';
 import { EmptyState } from './EmptyState';
 import { PhraseGrid } from './PhraseGrid';
 
@@ -85,7 +85,7 @@ export function PhraseBoard({
         />
       )}
       {!isSearching && category === 'custom' && (
-        <Row gap="xs" align="stretch">
+        <ButtonRow>
           <Button {...addAction} variant="outline" isCompact grow />
           {phrases.length > 0 && (
             <Button
@@ -97,7 +97,7 @@ export function PhraseBoard({
               onPress={() => navigation.navigate('CustomPhrases')}
             />
           )}
-        </Row>
+        </ButtonRow>
       )}
       {phrases.length > 0 ? (
         <PhraseGrid

@@ -26,6 +26,7 @@ export function DraftBubble({ text, placeholder }: DraftBubbleProps) {
         variant="subheading"
         color={text ? 'text' : 'secondaryText'}
         aria-live="polite"
+        maxFontSizeMultiplier={1.4}
       >
         {text || placeholder}
       </Text>

@@ -66,8 +66,8 @@ export function Transcript({ side, onSpeak }: TranscriptProps) {
     const isNewest = index === turns.length - 1;
     const shownText = (side === 'deaf' && turn.userText) || turn.text;
     const onLayout = isNewest ? handleNewestLayout : undefined;
-    const newestVariant =
-      shownText.length > MAX_TITLE_LENGTH ? 'subheading' : 'title';
+    const isTitle = isNewest && shownText.length <= MAX_TITLE_LENGTH;
+    const newestVariant = isTitle ? 'title' : 'subheading';
     const style = [
       styles.bubble,
       styles[turn.side],
@@ -79,7 +79,7 @@ export function Transcript({ side, onSpeak }: TranscriptProps) {
       <Text
         variant={isNewest ? newestVariant : 'body'}
         aria-live={isNewest ? 'polite' : undefined}
-        maxFontSizeMultiplier={isNewest ? 1.5 : 2}
+        maxFontSizeMultiplier={isTitle ? 1.5 : 2}
       >
         {shownText}
       </Text>

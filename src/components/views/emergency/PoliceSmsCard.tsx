@@ -8,6 +8,7 @@ import { Card } from '@/src/components/atoms/Card';
 import { IconTile } from '@/src/components/atoms/IconTile';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { formatPhone } from '@/src/helpers/phone';
 
 interface PoliceSmsCardProps {
@@ -35,7 +36,7 @@ export function PoliceSmsCard({
           </Text>
         </Column>
       </Row>
-      <Row gap="xs" align="stretch">
+      <ButtonRow>
         <Button
           label={t('emergency.withLocation')}
           icon={MapPin}
@@ -52,7 +53,7 @@ export function PoliceSmsCard({
           grow
           onPress={onComposeSms}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import { NotificationBell } from '@/src/components/blocks/NotificationBell';
 import { Screen } from '@/src/components/blocks/Screen';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useProfile, useRefreshAllQueries } from '@/src/hooks/useProfile';
 import type { TranslationKey } from '@/src/locale/i18n';
 
@@ -32,12 +33,13 @@ export function HomeScreen() {
   const profile = useProfile();
   const refreshAllQueries = useRefreshAllQueries();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const hour = new Date(useCurrentTime(60_000)).getHours();
 
   return (
     <Screen onRefresh={refreshAllQueries}>
-      <Row gap="xs">
-        <Column grow>
+      <Row gap="xs" wrap={isTextLarge}>
+        <Column grow={!isTextLarge} style={isTextLarge && { width: '100%' }}>
           <Text variant="caption" color="secondaryText">
             {t(getGreetingKey(hour))}
           </Text>
@@ -54,6 +56,7 @@ export function HomeScreen() {
         <NotificationBell />
         <Button
           isCompact
+          grow={isTextLarge}
           variant="emergency"
           icon={Siren}
           label={t('home.emergency')}

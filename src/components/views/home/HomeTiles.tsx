@@ -16,6 +16,7 @@ import { Icon, type IconComponent } from '@/src/components/atoms/Icon';
 import { IconTile } from '@/src/components/atoms/IconTile';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useOffers } from '@/src/hooks/useOffers';
 import { useQuery } from '@/src/hooks/useQuery';
 import { type Tone, createStyles, radii, spacing } from '@/src/theme';
@@ -40,10 +41,17 @@ function ServiceTile({
   children,
   onPress,
 }: ServiceTileProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card gap="sm" onPress={onPress} style={{ flex: 1 }}>
+    <Card
+      gap="sm"
+      onPress={onPress}
+      style={
+        isTextLarge ? { width: '100%', flexDirection: 'row' } : { flex: 1 }
+      }
+    >
       <IconTile icon={icon} tone={tone} />
-      <Column>
+      <Column grow={isTextLarge}>
         <Text variant="label">{title}</Text>
         {children}
       </Column>
@@ -66,7 +74,7 @@ export function ServiceTiles() {
     : (availability.data?.availableCount ?? 0);
 
   return (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" align="stretch" wrap>
       <ServiceTile
         icon={Video}
         tone="accent"
@@ -138,7 +146,11 @@ export function ShortcutTiles() {
           style={[styles.shortcut, { flexBasis }]}
         >
           <Icon icon={icon} size={26} color="brand" />
-          <Text variant="captionStrong" align="center">
+          <Text
+            variant="captionStrong"
+            align="center"
+            maxFontSizeMultiplier={1.7}
+          >
             {label}
           </Text>
         </Card>

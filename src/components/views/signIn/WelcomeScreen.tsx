@@ -13,8 +13,10 @@ import { Logo } from '@/src/components/atoms/Logo';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Column, Row } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { LanguageSwitch } from '@/src/components/blocks/LanguageSwitch';
 import { Screen } from '@/src/components/blocks/Screen';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { usePoliceSmsNumber } from '@/src/hooks/usePoliceSmsNumber';
 import { useSessionStore } from '@/src/store/sessionStore';
 import { createStyles, radii, spacing } from '@/src/theme';
@@ -28,8 +30,8 @@ export function WelcomeScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
   const hasExpiredSession = useSessionStore((state) => state.userId !== null);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_HERO_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HERO_HEIGHT;
   // Caches the number while there is a connection, ahead of an emergency without one.
   usePoliceSmsNumber();
 
@@ -37,7 +39,12 @@ export function WelcomeScreen() {
     <Screen
       footer={
         <>
-          <Text variant="caption" color="secondaryText" align="center">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
             {t('welcome.withoutAccount')}
           </Text>
           <Button
@@ -47,7 +54,7 @@ export function WelcomeScreen() {
             onPress={() => navigation.navigate('Emergency')}
             style={styles.emergencyButton}
           />
-          <Row gap="xs" align="stretch">
+          <ButtonRow>
             <Button
               label={t('home.boards')}
               icon={LayoutGrid}
@@ -62,7 +69,7 @@ export function WelcomeScreen() {
               grow
               onPress={() => navigation.navigate('Conversation')}
             />
-          </Row>
+          </ButtonRow>
           <View style={styles.divider} />
           <Button
             label={t('welcome.signIn')}
@@ -86,9 +93,11 @@ export function WelcomeScreen() {
       {hasExpiredSession && <Notice message={t('errors.unauthorized')} />}
       <Column gap="md" align="center" justify="center" style={styles.hero}>
         <Gradient from="heroStart" to="heroEnd" />
-        <Column style={styles.halo}>
-          <Logo size={isCompact ? 48 : 104} color="onDark" />
-        </Column>
+        {!isTextLarge && (
+          <Column style={styles.halo}>
+            <Logo size={isCompact ? 48 : 104} color="onDark" />
+          </Column>
+        )}
         <Column>
           <Text
             variant="title"
