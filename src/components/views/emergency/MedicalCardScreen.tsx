@@ -76,7 +76,11 @@ function FieldCard({ labelKey, values, tint, action }: FieldCardProps) {
     <Card tint={tint} padding="sm" style={{ paddingHorizontal: spacing.md }}>
       <Row gap="xs">
         <Column grow>
-          <Text variant="captionStrong" color={tint ? 'danger' : 'brand'}>
+          <Text
+            variant="captionStrong"
+            color={tint ? 'danger' : 'brand'}
+            maxFontSizeMultiplier={1.5}
+          >
             {translateToBoth(labelKey)}
           </Text>
           {values.map((value, index) => (
@@ -84,7 +88,7 @@ function FieldCard({ labelKey, values, tint, action }: FieldCardProps) {
           ))}
           {/* An empty list is unknown, which a paramedic must not read as "none". */}
           {values.length === 0 && (
-            <Text color="secondaryText">
+            <Text color="secondaryText" maxFontSizeMultiplier={1.5}>
               {translateToBoth('medicalCard.notRecorded')}
             </Text>
           )}
