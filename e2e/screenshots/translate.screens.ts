@@ -104,6 +104,7 @@ test('limits', async ({ page, account, language, t, captureScreen }) => {
   await openHomeTab();
   await configureFake(page, 'fakeCamera', { isPermissionDenied: false });
   await openTranslateTab(page, t);
+  await page.locator('video').waitFor();
   await page.context().setOffline(true);
   await captureWhenVisible('offline', 'signCapture.offline');
   await page.context().setOffline(false);
