@@ -56,3 +56,8 @@ export function hasErrorCode(
 export function isUnreachableError(error: unknown): boolean {
   return hasErrorCode(error, ...UNREACHABLE_CODES);
 }
+
+/** True when the resource is gone or closed to the user, so that a retry cannot succeed. */
+export function isAccessError(error: unknown): boolean {
+  return error instanceof ApiError && [403, 404].includes(error.status);
+}

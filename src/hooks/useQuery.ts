@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 
 import useSWR from 'swr';
 
-import { ApiError } from '@/src/api/errors';
+import { ApiError, isAccessError } from '@/src/api/errors';
 import { readCachedQuery, writeCachedQuery } from '@/src/store/queryCacheStore';
 import { useIsSignedIn } from '@/src/store/sessionStore';
 
@@ -44,9 +44,7 @@ export function useOfflineFallback<Data>(
     }
   }, [isSignedIn, cacheKey, fetchedData]);
 
-  const isWithdrawn =
-    error instanceof ApiError && [403, 404].includes(error.status);
-  const data = isWithdrawn ? undefined : (fetchedData ?? cachedData);
+  const data = isAccessError(error) ? undefined : (fetchedData ?? cachedData);
   return {
     data,
     isReadOnly: data !== undefined && (!isOnline || error instanceof ApiError),

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import locked from '@iconify-icons/fluent-emoji-flat/locked';
 import satelliteAntenna from '@iconify-icons/fluent-emoji-flat/satellite-antenna';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { isAccessError } from '@/src/api/errors';
 import { IconButton } from '@/src/components/atoms/IconButton';
 import { Notice } from '@/src/components/atoms/Notice';
 import { Skeleton } from '@/src/components/atoms/Skeleton';
@@ -45,6 +47,9 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
         {children(query.data)}
       </>
     );
+  }
+  if (isAccessError(query.error)) {
+    return <EmptyState emoji={locked} title={getErrorMessage(query.error)} />;
   }
   if (query.error !== undefined) {
     return (

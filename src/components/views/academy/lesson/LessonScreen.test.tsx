@@ -21,4 +21,5 @@ test('an open lesson closes when the enrolment ends', async () => {
 
   await screen.findByText('Enrol in the course to open this.');
   expect(screen.queryByText('Greetings')).toBeNull();
+  expect(screen.queryByLabelText('Try again')).toBeNull();
 });
