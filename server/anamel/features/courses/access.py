@@ -9,7 +9,7 @@ from anamel.core.errors import ConflictError, ForbiddenError
 from anamel.core.transactions import acquire_transaction_lock
 from anamel.features.accounts.models import User
 from anamel.features.courses.models import Course
-from anamel.features.moderation.operations import is_blocked
+from anamel.features.moderation.operations import is_blocked, select_blocked_user_ids
 from anamel.features.providers.models import ProviderKind, ProviderProfile, ProviderStatus
 from anamel.features.providers.profiles import get_provider, is_approved, require_approved_provider
 
@@ -23,8 +23,11 @@ def has_approved_teacher(course: Course) -> bool:
 
 
 def is_teacher_unavailable(learner_id: uuid.UUID, course: Course) -> bool:
-    """Return whether `require_contact` would refuse."""
-    return not has_approved_teacher(course) or is_blocked(learner_id, course.teacher_id)
+    """Return whether `require_contact` would refuse, in one query."""
+    is_unblocked = ProviderProfile.user_id.not_in(select_blocked_user_ids(learner_id))
+    statement = select(ProviderProfile).filter_by(user_id=course.teacher_id).where(is_unblocked)
+    teacher = db.session.scalar(statement)
+    return teacher is None or not is_approved(teacher, ProviderKind.TEACHER)
 
 
 def require_contact(learner_id: uuid.UUID, course: Course) -> None:
