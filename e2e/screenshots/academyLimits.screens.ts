@@ -134,7 +134,7 @@ test('the academy without the teacher', async ({
 
   await goBack(page, t);
   await getRow(page, 'درس مباشر').click();
-  await getButton(page, t('quiz.backToCourse')).waitFor();
+  await getButton(page, t('liveLesson.release')).waitFor();
   await captureScreen('academy-live-lesson-unavailable');
 
   await getButton(page, t('chat.open')).click();

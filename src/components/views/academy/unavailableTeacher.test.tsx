@@ -47,7 +47,7 @@ test('a waiting submission promises no reply', async () => {
   expect(screen.getByLabelText('Record again')).toBeDisabled();
 });
 
-test('an open live lesson cannot be joined', async () => {
+test('an open live lesson can be given up but not joined', async () => {
   await openScreen(LiveLessonScreen, '/live-lessons/{lesson_id}', {
     liveAt: new Date().toISOString(),
     durationMinutes: 30,
@@ -60,6 +60,7 @@ test('an open live lesson cannot be joined', async () => {
 
   await screen.findByText(NOTICE);
   expect(screen.queryByLabelText('Join the lesson')).toBeNull();
+  expect(screen.getByLabelText('Give up my seat')).toBeEnabled();
 });
 
 test('the chat has no message field', async () => {

@@ -5,7 +5,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 
 import { type Certificate, fetchCertificate } from '@/src/api/courses';
 import { Button } from '@/src/components/atoms/Button';
-import { Row } from '@/src/components/atoms/Stack';
+import { ButtonRow } from '@/src/components/blocks/ButtonRow';
 import { ErrorNotice } from '@/src/components/blocks/ErrorNotice';
 import { Screen } from '@/src/components/blocks/Screen';
 import { getDeviceAdapters } from '@/src/device/adapters';
@@ -42,7 +42,7 @@ export function CertificateScreen() {
           footer={
             <>
               <ErrorNotice error={sharing.error ?? preview.error} />
-              <Row gap="xs" align="stretch">
+              <ButtonRow>
                 <Button
                   grow
                   icon={Share2}
@@ -58,7 +58,7 @@ export function CertificateScreen() {
                   isLoading={preview.isPending}
                   onPress={() => preview.run(certificate)}
                 />
-              </Row>
+              </ButtonRow>
             </>
           }
         >

@@ -42,7 +42,7 @@ export function FeedbackQueueScreen() {
         renderItem={({ id, learner, lessonTitle, createdAt }) => (
           <ListRow
             title={learner.name}
-            subtitle={`${lessonTitle} · ${formatRelativeTime(createdAt)}`}
+            subtitle={`${formatRelativeTime(createdAt)} · ${lessonTitle}`}
             leading={<Avatar name={learner.name} size={48} />}
             onPress={() =>
               navigation.navigate('Submission', { submissionId: id })

@@ -57,7 +57,7 @@ export function LearnerLiveLesson({
 }: LearnerLiveLessonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { phase, hasSeat } = lesson;
+  const { phase, hasSeat, isTeacherUnavailable } = lesson;
   const reservation = useAction(async () => {
     await query.setData(await (hasSeat ? releaseSeat : reserveSeat)(lesson.id));
     if (!hasSeat) {
@@ -67,13 +67,13 @@ export function LearnerLiveLesson({
   });
 
   function getMainAction(): ButtonProps {
-    if (phase === 'ended' || lesson.isTeacherUnavailable) {
+    if (phase === 'ended' || (isTeacherUnavailable && !hasSeat)) {
       return {
         label: t('quiz.backToCourse'),
         onPress: () => navigation.goBack(),
       };
     }
-    if (phase === 'open' && hasSeat) {
+    if (phase === 'open' && hasSeat && !isTeacherUnavailable) {
       return {
         label: t('liveLesson.join'),
         icon: Video,

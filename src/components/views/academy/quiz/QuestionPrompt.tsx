@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Image } from 'expo-image';
 
 import type { Quiz } from '@/src/api/courses';
@@ -6,7 +8,8 @@ import { Text } from '@/src/components/atoms/Text';
 import { VideoPlayer } from '@/src/components/blocks/VideoPlayer';
 import { radii, useTheme } from '@/src/theme';
 
-const MEDIA_ASPECT_RATIO = 5 / 4;
+// A share of the window's height, which leaves room for the answers on a small phone.
+const MEDIA_HEIGHT_RATIO = 0.3;
 
 interface QuestionPromptProps {
   question: Quiz['questions'][number];
@@ -16,6 +19,7 @@ export function QuestionPrompt({
   question: { prompt, media },
 }: QuestionPromptProps) {
   const { colors } = useTheme();
+  const height = useWindowDimensions().height * MEDIA_HEIGHT_RATIO;
   return (
     <>
       <Text role="heading" variant="subheading">
@@ -28,18 +32,14 @@ export function QuestionPrompt({
           cachePolicy="memory"
           contentFit="contain"
           style={{
-            aspectRatio: MEDIA_ASPECT_RATIO,
+            height,
             borderRadius: radii.panel,
             backgroundColor: colors.inset,
           }}
         />
       )}
       {media?.kind === 'quiz_video' && (
-        <VideoPlayer
-          source={media}
-          isAutoPlaying
-          videoStyle={{ aspectRatio: MEDIA_ASPECT_RATIO }}
-        />
+        <VideoPlayer source={media} isAutoPlaying videoStyle={{ height }} />
       )}
     </>
   );
