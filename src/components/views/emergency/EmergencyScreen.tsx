@@ -15,6 +15,7 @@ import { formatPhone } from '@/src/helpers/phone';
 import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { usePoliceSmsNumber } from '@/src/hooks/usePoliceSmsNumber';
 import { useMedicalDetails } from '@/src/store/medicalCardStore';
+import { useIsSignedIn } from '@/src/store/sessionStore';
 
 import { BystanderNumbers } from './BystanderNumbers';
 import { EmergencyTile } from './EmergencyTile';
@@ -26,6 +27,7 @@ import { useEmergencyActions } from './useEmergencyActions';
 export function EmergencyScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
   const isTextLarge = useIsTextLarge();
   const details = useMedicalDetails();
   const policeNumber = usePoliceSmsNumber();
@@ -98,7 +100,7 @@ export function EmergencyScreen() {
         </Row>
       </Column>
       {isTextLarge && smsNotice}
-      <EmergencyInterpreterCard />
+      {isSignedIn && <EmergencyInterpreterCard />}
       {!!policeNumber && (
         <PoliceSmsCard
           number={policeNumber}
@@ -108,6 +110,8 @@ export function EmergencyScreen() {
         />
       )}
       <BystanderNumbers onCall={actions.callNumber} />
+      {/* Signed out, it needs a sign-in first, so what works at once precedes it. */}
+      {!isSignedIn && <EmergencyInterpreterCard />}
       {failedContact && (
         <FailedContactSheet
           contact={failedContact}
