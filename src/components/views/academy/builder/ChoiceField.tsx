@@ -5,9 +5,10 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { SegmentedControl } from '@/src/components/atoms/SegmentedControl';
 import { Column } from '@/src/components/atoms/Stack';
 import { Text } from '@/src/components/atoms/Text';
+
+import { ChoiceChips } from '../shared/ChoiceChips';
 
 interface ChoiceFieldProps<Values extends FieldValues, Choice> {
   control: Control<Values>;
@@ -33,15 +34,14 @@ export function ChoiceField<
   return (
     <Column gap="xxs">
       <Text variant="captionStrong">{label}</Text>
-      <SegmentedControl<Choice>
+      <ChoiceChips<Choice>
         label={label}
-        options={choices.map((value) => ({ value, label: getLabel(value) }))}
+        choices={choices}
+        getLabel={getLabel}
         value={field.value}
         onChange={(value) => {
-          if (value !== field.value) {
-            field.onChange(value);
-            onChange?.();
-          }
+          field.onChange(value);
+          onChange?.();
         }}
       />
     </Column>

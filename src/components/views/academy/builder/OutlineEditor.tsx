@@ -97,7 +97,7 @@ export function OutlineEditor({
 
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text role="heading" variant="subheading">
           {t('builder.content')}
         </Text>

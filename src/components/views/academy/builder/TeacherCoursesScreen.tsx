@@ -6,7 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { fetchTeacherCourses } from '@/src/api/teacherCourses';
 import { Button } from '@/src/components/atoms/Button';
-import { ListRow } from '@/src/components/atoms/ListRow';
+import { Card } from '@/src/components/atoms/Card';
+import { Column, Row } from '@/src/components/atoms/Stack';
+import { Text } from '@/src/components/atoms/Text';
 import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { PagedList } from '@/src/components/blocks/PagedList';
 import { Screen } from '@/src/components/blocks/Screen';
@@ -36,15 +38,26 @@ export function TeacherCoursesScreen() {
       <PagedList
         query={courses}
         renderItem={(course) => (
-          <ListRow
-            title={course.title}
-            subtitle={`${t(`academy.level.${course.level}`)} · ${formatCoursePrice(course)}`}
-            leading={<TopicTile topic={course.topic} />}
-            trailing={<PublicationBadge course={course} />}
+          <Card
+            padding="sm"
             onPress={() =>
               navigation.navigate('CourseBuilder', { courseId: course.id })
             }
-          />
+          >
+            <Row gap="sm">
+              <TopicTile topic={course.topic} />
+              <Column grow gap="xxs">
+                <Text variant="label">{course.title}</Text>
+                <Row wrap gap="xxs" justify="space-between">
+                  <Text variant="caption" color="secondaryText">
+                    {t(`academy.level.${course.level}`)} ·{' '}
+                    {formatCoursePrice(course)}
+                  </Text>
+                  <PublicationBadge course={course} />
+                </Row>
+              </Column>
+            </Row>
+          </Card>
         )}
         empty={
           <EmptyState

@@ -11,17 +11,15 @@ import {
   type CourseLevel,
   fetchCourses,
 } from '@/src/api/courses';
-import { Chip } from '@/src/components/atoms/Chip';
 import { IconButton } from '@/src/components/atoms/IconButton';
 import { SegmentedControl } from '@/src/components/atoms/SegmentedControl';
-import { Row } from '@/src/components/atoms/Stack';
 import { EmptyState } from '@/src/components/blocks/EmptyState';
 import { PagedList } from '@/src/components/blocks/PagedList';
 import { Screen } from '@/src/components/blocks/Screen';
 import { usePagedQuery } from '@/src/hooks/usePagedQuery';
 import { useProviderAccount } from '@/src/hooks/useProviderAccount';
-import { spacing } from '@/src/theme';
 
+import { ChoiceChips } from '../shared/ChoiceChips';
 import { CourseCard } from './CourseCard';
 
 const SCOPES = ['all', 'enrolled'] as const;
@@ -75,17 +73,13 @@ export function AcademyScreen() {
         value={scope}
         onChange={setScope}
       />
-      <Row wrap gap="xxs" role="radiogroup" aria-label={t('academy.level')}>
-        {[undefined, ...COURSE_LEVELS].map((value) => (
-          <Chip
-            key={value ?? 'any'}
-            label={t(`academy.level.${value ?? 'any'}`)}
-            isSelected={value === level}
-            onPress={() => setLevel(value)}
-            style={{ flexGrow: 1, paddingHorizontal: spacing.xs }}
-          />
-        ))}
-      </Row>
+      <ChoiceChips
+        label={t('academy.level')}
+        choices={[undefined, ...COURSE_LEVELS]}
+        getLabel={(value) => t(`academy.level.${value ?? 'any'}`)}
+        value={level}
+        onChange={setLevel}
+      />
       <PagedList
         query={courses}
         renderItem={(summary) => <CourseCard summary={summary} />}
