@@ -94,6 +94,22 @@ test('what was entered after the deletion is kept and sent', async () => {
   expect(listData()).toEqual(buildData('new'));
 });
 
+test('a response that is handled late erases nothing entered after the deletion', async () => {
+  const deletionTimeMs = Date.now();
+  jest.advanceTimersByTime(HOUR_MS);
+  await enterData('new');
+  api.addRoute('get', '/me/data-deletion', () => {
+    const ageMs = Date.now() - deletionTimeMs;
+    // The app is suspended, so its timers do not run.
+    jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+    return { deletion: { deletedAt: DELETED_AT, ageMs } };
+  });
+
+  await syncOfflineData();
+
+  expect(listData()).toEqual(buildData('new'));
+});
+
 test('a deletion clears the cached lists only once', async () => {
   writeCachedQuery('old', []);
   deleteDataOnAnotherPhone();

@@ -155,10 +155,12 @@ async function syncMedicalCard({
 }
 
 async function syncDataDeletion({ isCancelled }: SyncContext): Promise<void> {
+  // Taken before the request, so that a late response cannot erase newer entries.
+  const requestTimeMs = Date.now();
   const { deletion } = await fetchDataDeletion();
   if (deletion && !isCancelled()) {
     // The age does not depend on the offset between the two clocks.
-    await applyDataDeletion(deletion.deletedAt, Date.now() - deletion.ageMs);
+    await applyDataDeletion(deletion.deletedAt, requestTimeMs - deletion.ageMs);
   }
 }
 
