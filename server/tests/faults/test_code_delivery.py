@@ -1,5 +1,7 @@
 """A code outlives a lost task and an outage of the mail server."""
 
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import select
 
@@ -58,6 +60,16 @@ def test_delivery_is_abandoned_after_the_last_failure(recover_codes, override_co
         recover_codes()
 
     assert list_deliveries() == []
+
+
+def test_permanent_refusal_is_not_retried(recover_codes, anonymous_client, override_integrations):
+    sms_sender = Mock(**{"send_sms.side_effect": ValueError("The number cannot receive SMS")})
+    override_integrations(sms_sender=sms_sender)
+    anonymous_client.post("/auth/request-code", json={"phone": "+971501234567", "language": "en"})
+
+    recover_codes()
+
+    assert (sms_sender.send_sms.call_count, list_deliveries()) == (1, [])
 
 
 def test_expired_code_is_not_sent(recover_codes, outbox, time_machine):

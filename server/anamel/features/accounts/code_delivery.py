@@ -61,12 +61,13 @@ def attempt_delivery(code_id: uuid.UUID) -> None:
     delivery = db.session.scalar(statement)
     if delivery is None:
         return
-    try:
-        if _is_usable(delivery.code):
+    if _is_usable(delivery.code):
+        try:
             _send_message(CodeMessage(**json.loads(decrypt_text(delivery.encrypted_message))))
-    except OSError:
-        delivery.failure_count += 1
-        logger.exception("Attempt %d to send a code failed", delivery.failure_count)
-        if delivery.failure_count < MAX_FAILURE_COUNT:
-            return
+        except Exception as error:
+            delivery.failure_count += 1
+            logger.exception("Attempt %d to send a code failed", delivery.failure_count)
+            # A sender raises OSError for a temporary failure. Any other error is permanent.
+            if isinstance(error, OSError) and delivery.failure_count < MAX_FAILURE_COUNT:
+                return
     db.session.delete(delivery)
