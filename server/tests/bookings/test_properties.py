@@ -63,6 +63,8 @@ ACTIONS = {
     "charge": charge_pending_payment,
     "accept": bind_operation(lifecycle.accept_booking, "provider"),
     "connect": bind_operation(call_operations.report_connected, "user"),
+    "user_report_drop": bind_operation(call_operations.report_disconnected, "user"),
+    "provider_report_drop": bind_operation(call_operations.report_disconnected, "provider"),
     "extend": start_extension,
     "user_end": bind_operation(call_operations.end_call, "user"),
     "provider_end": bind_operation(call_operations.end_call, "provider"),
@@ -128,6 +130,8 @@ def test_any_sequence_conserves_money_and_makes_only_legal_transitions(
     assert kept_amount == booking.paid_amount - booking.refunded_amount
     assert kept_amount == (booking.price_charged if booking.status in KEPT_STATUSES else 0)
     earnings = list_subject_earnings(booking.id)
-    assert kept_amount == sum(e.amount + e.commission - e.platform_funded_amount for e in earnings)
+    assert kept_amount == sum(
+        earning.amount + earning.commission - earning.platform_funded_amount for earning in earnings
+    )
     is_discount_used = booking.status == "completed" and booking.discount > 0
     assert get_offers(user).has_discount != is_discount_used
