@@ -32,10 +32,13 @@ def join_call(user: User, booking_id: uuid.UUID) -> Booking:
 def report_connected(user: User, booking_id: uuid.UUID) -> Booking:
     """Start billing on the first report from either side, or end an interruption."""
     booking = join_call(user, booking_id)
+    now = get_current_time()
     if user.id == booking.user_id:
-        booking.user_connected_at = booking.user_connected_at or get_current_time()
+        booking.user_connected_at = booking.user_connected_at or now
     else:
-        booking.provider_connected_at = booking.provider_connected_at or get_current_time()
+        booking.provider_connected_at = booking.provider_connected_at or now
+    if booking.disconnected_at and booking.is_provider_lost(now):
+        booking.provider_downtime += now - booking.disconnected_at
     if booking.status == BookingStatus.CONFIRMED or booking.disconnected_at:
         if booking.status == BookingStatus.CONFIRMED:
             change_status(booking, BookingStatus.IN_CALL)
@@ -56,7 +59,7 @@ def report_disconnected(user: User, booking_id: uuid.UUID) -> Booking:
     if booking.disconnected_at is None:
         booking.is_provider_reachable = is_provider
         interrupt_call(booking, now)
-    elif is_provider and booking.provider_lost_at and now < booking.provider_lost_at:
+    elif is_provider and booking.provider_lost_at and not booking.is_provider_lost(now):
         booking.is_provider_reachable = True
         publish_booking(booking)
     return booking

@@ -86,6 +86,9 @@ class Quote(Entity):
     free_minutes: Mapped[int]
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
+    def is_provider_lost(self, time: datetime) -> bool:
+        return self.provider_lost_at is not None and self.provider_lost_at <= time
+
     @property
     def price(self) -> Price:
         return calculate_price(
@@ -186,6 +189,8 @@ class Booking(Entity):
     disconnected_at: Mapped[datetime | None]
     # Whether the provider reached the server within RECONNECT_TIMEOUT of `disconnected_at`.
     is_provider_reachable: Mapped[bool] = mapped_column(default=False)
+    # The total length of the provider's drops after which the call resumed. It is never billed.
+    provider_downtime: Mapped[timedelta] = mapped_column(default=timedelta(), server_default="0")
     ended_at: Mapped[datetime | None]
 
     rating: Mapped[int | None]
@@ -236,6 +241,9 @@ class Booking(Entity):
     def provider_lost_at(self) -> datetime | None:
         """Return the time from which the current interruption is attributed to the provider."""
         return None if self.is_provider_reachable else self.reconnect_by
+
+    def is_provider_lost(self, time: datetime) -> bool:
+        return self.provider_lost_at is not None and self.provider_lost_at <= time
 
     @property
     def price(self) -> dict[str, int]:

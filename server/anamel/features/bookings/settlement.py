@@ -1,6 +1,6 @@
 """The ways in which a paid, locked booking closes, and where its money goes."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from anamel.features.bookings.models import (
     Booking,
@@ -88,8 +88,7 @@ def settle_call(booking: Booking, reason: EndReason, ended_at: datetime) -> None
     """Complete a connected call. Time after an unrecovered interruption is not billed."""
     if not (booking.user_connected_at and booking.provider_connected_at):
         booking.disagreement = Disagreement.ONE_SIDED_CONNECTION
-    provider_lost_at = booking.provider_lost_at
-    if reason == EndReason.USER_ENDED and provider_lost_at and provider_lost_at <= ended_at:
+    if reason == EndReason.USER_ENDED and booking.is_provider_lost(ended_at):
         reason = EndReason.CONNECTION_LOST
     is_provider_lost = reason == EndReason.CONNECTION_LOST and not booking.is_provider_reachable
     is_repriced = (
@@ -98,7 +97,10 @@ def settle_call(booking: Booking, reason: EndReason, ended_at: datetime) -> None
         or is_provider_lost
     )
     elapsed = (booking.disconnected_at or ended_at) - (booking.connected_at or ended_at)
-    billed_minutes = count_billed_minutes(elapsed, booking.duration_min) if is_repriced else None
+    duration = elapsed if is_repriced else timedelta(minutes=booking.duration_min)
+    billed_minutes = count_billed_minutes(
+        duration - booking.provider_downtime, booking.duration_min
+    )
     complete_booking(booking, reason, billed_minutes)
 
 
