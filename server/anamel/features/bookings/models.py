@@ -86,9 +86,6 @@ class Quote(Entity):
     free_minutes: Mapped[int]
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
-    def is_provider_lost(self, time: datetime) -> bool:
-        return self.provider_lost_at is not None and self.provider_lost_at <= time
-
     @property
     def price(self) -> Price:
         return calculate_price(
