@@ -7,16 +7,17 @@ from pathlib import Path
 from PIL import Image
 
 from anamel.features.media.transcoding import (
-    Overlay,
     TranscodeOptions,
     scale_to_even_size,
     transcode_video,
 )
+from anamel.features.media.video_filters import Overlay
 
 FRAMES_DIRECTORY = Path(__file__).parent / "frames"
 BACKGROUND_COLOR = "0x0F1011"
 # A constant quantizer needs no lookahead pass, and keeps fast hands as sharp as still ones.
 ENCODER_OPTIONS = {"preset": "ultrafast", "qp": "26"}
+SEGMENT_COUNT = 3
 
 
 def render_framed_video(
@@ -25,7 +26,7 @@ def render_framed_video(
     source_size: tuple[int, int],
     start_seconds: float,
     duration_seconds: float,
-    report_progress: Callable[[float], None] = lambda _seconds: None,
+    report_progress: Callable[[float], None] = lambda _fraction: None,
 ) -> None:
     """Fit the whole picture, of upright `source_size`, inside the frame's window."""
     source_width, source_height = source_size
@@ -42,11 +43,11 @@ def render_framed_video(
             background_color=BACKGROUND_COLOR,
         )
     options = TranscodeOptions(
-        width,
-        height,
+        (width, height),
         ENCODER_OPTIONS,
         overlay=overlay,
         start_seconds=start_seconds,
         duration_seconds=duration_seconds,
+        segment_count=SEGMENT_COUNT,
     )
     transcode_video(source_path, output_path, options, report_progress)

@@ -24,10 +24,7 @@ STALL_TIMEOUT = timedelta(minutes=2)
 
 
 def _write_video(render: InviteRender, output_path: Path) -> None:
-    duration_seconds = (render.end_ms - render.start_ms) / 1000
-
-    def store_progress(seconds: float) -> None:
-        progress = seconds / duration_seconds
+    def store_progress(progress: float) -> None:
         if progress >= render.progress + PROGRESS_STEP:
             statement = update(InviteRender).filter_by(id=render.id)
             db.session.execute(statement.values(progress=progress, updated_at=get_current_time()))
@@ -38,7 +35,7 @@ def _write_video(render: InviteRender, output_path: Path) -> None:
         output_path,
         (render.source.width, render.source.height),
         render.start_ms / 1000,
-        duration_seconds,
+        (render.end_ms - render.start_ms) / 1000,
         store_progress,
     )
 

@@ -32,7 +32,7 @@ MAX_TEMPORARY_FILE_AGE = timedelta(hours=12)
 def _write_playback_files(media: Media, directory: Path) -> None:
     scale = min(1.0, MAX_PLAYBACK_SIDE / max(media.width, media.height))
     size = scale_to_even_size(media.width, media.height, scale)
-    options = TranscodeOptions(*size, encoder_options={"preset": "veryfast", "crf": "23"})
+    options = TranscodeOptions(size, encoder_options={"preset": "veryfast", "crf": "23"})
     transcode_video(storage.get_media_path(media.id), directory / Variant.PLAYBACK, options)
     write_poster(directory / Variant.PLAYBACK, directory / Variant.POSTER)
 
