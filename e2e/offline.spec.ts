@@ -31,7 +31,7 @@ function pollComposedMessages(page) {
 async function deletePhrase(page, t, text) {
   await getButton(page, t('boards.manage')).click();
   await getButton(page, t('customPhrases.delete', { text })).click();
-  await getButton(page, t('common.delete')).click();
+  await getButton(page.getByRole('dialog'), t('common.delete')).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await getButton(page, t('common.back')).click();
 }

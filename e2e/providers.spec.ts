@@ -57,7 +57,7 @@ test('hours entered for Monday are saved for the working week', async ({
   await pressRow(page, t, 'providerHours.endMinute');
   await page.getByTestId('date-picker').fill('15:30');
   await page.getByRole('checkbox', { name: t('providerHours.copy') }).click();
-  await getButton(page, t('common.save')).click();
+  await getButton(page.getByRole('dialog'), t('common.save')).click();
 
   await expect(page.getByRole('dialog')).toBeHidden();
   const { profile } = await callApi(provider, 'GET', '/me/provider');
