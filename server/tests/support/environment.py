@@ -1,11 +1,18 @@
 """Addresses of the services that one pytest process uses."""
 
+import itertools
 import os
 import socket
+from contextlib import suppress
 from urllib.parse import urlsplit
 
 # Each pytest-xdist worker flushes one Redis database, starting at this index.
 FIRST_REDIS_DATABASE_INDEX = 10
+# Below the ephemeral range, where an outgoing connection could take a stopped server's port.
+FIRST_PORT = 20_000
+PORTS_PER_WORKER = 1000
+
+_port_offsets = itertools.count()
 
 
 def get_worker_index():
@@ -23,5 +30,8 @@ def get_test_redis_url():
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    """Return a port that this worker has not used and that no other worker will."""
+    while True:
+        port = FIRST_PORT + get_worker_index() * PORTS_PER_WORKER + next(_port_offsets)
+        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
+            return port
