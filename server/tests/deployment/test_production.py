@@ -29,7 +29,7 @@ from tests.support.processes import (
 GUNICORN = "gunicorn --config python:anamel.gunicorn_config --bind 127.0.0.1:{port}"
 CELERY = "celery --quiet --app anamel.production:celery"
 COMMANDS = {
-    "api": f"{GUNICORN} --worker-class gevent anamel.production:app",
+    "api": f"{GUNICORN} --worker-class gevent --workers 2 anamel.production:app",
     "console": f"{GUNICORN} --threads 4 anamel.admin_console.production:app",
     "default": f"{CELERY} worker --hostname default@%h --queues default --pool threads -c 8",
     "video": f"{CELERY} worker --hostname video@%h --queues video -c 1",
